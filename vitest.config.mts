@@ -1,0 +1,17 @@
+import { fileURLToPath } from 'node:url';
+
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'domain', include: ['domain/src/**/*.test.ts'] } },
+      'server/vitest.*.config.mts',
+      {
+        resolve: { alias: { '@': fileURLToPath(new URL('./mobile', import.meta.url)) } },
+        // Screens (*.test.tsx) need Expo's presets, so Jest runs those.
+        test: { name: 'mobile', include: ['mobile/src/**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 },
+      },
+    ],
+  },
+});
