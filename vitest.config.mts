@@ -6,6 +6,7 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'domain', include: ['domain/src/**/*.test.ts'] } },
+      { test: { name: 'scripts', include: ['scripts/**/*.test.ts'], testTimeout: 60_000 } },
       'server/vitest.*.config.mts',
       {
         resolve: { alias: { '@': fileURLToPath(new URL('./mobile', import.meta.url)) } },

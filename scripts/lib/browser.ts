@@ -1,0 +1,39 @@
+import { existsSync } from 'node:fs';
+
+import { chromium, type LaunchOptions } from '@playwright/test';
+
+import { findOnPath, installDebianPackages, runLine } from './commands';
+
+function findChromium(): string | undefined {
+  const downloaded = chromium.executablePath();
+  return (
+    process.env.CHROMIUM_PATH ??
+    findOnPath('chromium', 'google-chrome') ??
+    (existsSync(downloaded) ? downloaded : undefined)
+  );
+}
+
+export async function installChromium(): Promise<void> {
+  if (findChromium()) return;
+  try {
+    await runLine('playwright install --no-shell chromium');
+    await (await chromium.launch(chromiumOptions())).close();
+  } catch {
+    // The download is out of reach, or the system lacks the libraries that it needs.
+    await installDebianPackages('chromium');
+  }
+}
+
+export function chromiumOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      // A call between two pages gets a test tone for a microphone, and connects over loopback.
+      '--use-fake-device-for-media-stream',
+      '--allow-loopback-in-peer-connection',
+      '--autoplay-policy=no-user-gesture-required',
+    ],
+  };
+}
