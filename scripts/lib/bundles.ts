@@ -60,7 +60,13 @@ export async function bundleServer(): Promise<void> {
 export function bundlePatientPage(): Promise<void> {
   return replaceFolder('patient', async (folder) => {
     await cp(PATIENT_PAGE, folder, { recursive: true, filter: (path) => !/(\.ts|\.json|__tests__)$/.test(path) });
-    await build({ entryPoints: [join(PATIENT_PAGE, 'main.ts')], outdir: folder, bundle: true, minify: true });
+    await build({
+      entryPoints: [join(PATIENT_PAGE, 'main.ts')],
+      outdir: folder,
+      bundle: true,
+      minify: true,
+      target: 'es2020',
+    });
     await precompress(folder);
   });
 }

@@ -1,11 +1,16 @@
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer, type AddressInfo, type Server } from 'node:net';
 
-/** For programs that can't be told to pick a port themselves. */
+/** Listens on a free port, and gives the address. */
+export async function listenOnLoopback(server: Server): Promise<string> {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
+
+/** For programs that must be told their port. */
 export async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
+  const probe = createServer();
+  const { port } = new URL(await listenOnLoopback(probe));
   await once(probe.close(), 'close');
-  return port;
+  return Number(port);
 }

@@ -1,0 +1,84 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { DIST } from '../../scripts/lib/paths';
+import { freePort, listenOnLoopback } from '../../scripts/lib/ports';
+
+const KEPT_OUTPUT_CHARACTERS = 20_000;
+
+export interface ServerProcess {
+  url: string;
+  operatorKey: string;
+  /** The last sign-in code that the server sent to each phone, by E.164 number. */
+  codes: Map<string, string>;
+  pid: () => number;
+  /** The end of what it has printed. */
+  output: () => string;
+  /** Stops it and starts it again on the same port and data. SIGKILL is a crash. */
+  restart: (signal?: NodeJS.Signals) => Promise<void>;
+  stop: () => Promise<void>;
+}
+
+export async function waitUntilHealthy(healthUrl: string, child: ChildProcess, output: () => string): Promise<void> {
+  while (!(await fetch(healthUrl).catch(() => undefined))?.ok) {
+    if (child.exitCode !== null || child.signalCode) throw new Error(`The server did not start:\n${output()}`);
+    await sleep(50);
+  }
+}
+
+export async function endProcess(child: ChildProcess, signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
+  if (child.kill(signal)) await once(child, 'exit');
+}
+
+/** Runs the built `home-nursing serve` as an operator would, with a stand-in for the SMS gateway. */
+export async function startServerProcess(settings: Record<string, string>): Promise<ServerProcess> {
+  const codes = new Map<string, string>();
+  const gateway = createServer(async (request, response) => {
+    const { phone, code } = (await json(request)) as { phone: string; code: string };
+    codes.set(phone, code);
+    response.end();
+  }).unref();
+
+  const env = {
+    PATH: process.env.PATH,
+    PORT: String(await freePort()),
+    OPERATOR_KEY: randomBytes(24).toString('hex'),
+    CODE_WEBHOOK_URL: await listenOnLoopback(gateway),
+    CODES_PER_IP_PER_HOUR: '100000',
+    ...settings,
+  };
+  const url = `http://127.0.0.1:${env.PORT}`;
+  let output = '';
+  let child: ChildProcess;
+
+  async function start(): Promise<void> {
+    child = spawn(process.execPath, [join(DIST, 'cli.js'), 'serve'], { env });
+    for (const stream of [child.stdout, child.stderr]) {
+      stream?.on('data', (chunk) => (output = (output + chunk).slice(-KEPT_OUTPUT_CHARACTERS)));
+    }
+    await waitUntilHealthy(`${url}/api/health`, child, () => output);
+  }
+
+  const killWithParent = (): void => void child.kill('SIGKILL');
+  process.once('exit', killWithParent);
+  await start();
+
+  return {
+    url,
+    codes,
+    operatorKey: env.OPERATOR_KEY,
+    pid: () => child.pid as number,
+    output: () => output,
+    restart: (signal) => endProcess(child, signal).then(start),
+    stop: async () => {
+      process.off('exit', killWithParent);
+      await endProcess(child);
+      gateway.close();
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import ReactNativeEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
+import Sqlite from 'better-sqlite3';
+import sharp from 'sharp';
+import { io } from 'socket.io-client';
+import { tsImport } from 'tsx/esm/api';
+
+const harness = tsImport('./serverHarness.mts', import.meta.url);
+
+/** Gives each test file a real server, and what needs the real Node from outside Jest's sandbox, as the global `host`. */
+export default class PhoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    const { Backend, startNetwork, startServerProcess } = await harness;
+    this.server = await startServerProcess({ DATA_DIR: 'memory://' });
+    this.network = await startNetwork(this.server.url);
+    const backend = new Backend(this.server);
+    this.global.host = { backend, network: this.network, Sqlite, sharp, io, fetch, FormData, Blob };
+  }
+
+  async teardown() {
+    this.network?.close();
+    await this.server?.stop();
+    await super.teardown();
+  }
+}
