@@ -1,0 +1,44 @@
+import type { ImageShelf } from '@/src/services/files/imageShelf';
+
+import type { Database, Statement } from './database';
+import { RETENTION_MS } from './retention';
+
+export const UNSENT_MESSAGES_DRAFT = 'unsent-messages';
+
+const HAS_NO_VISIT = '(nurse_id, order_id) NOT IN (SELECT nurse_id, order_id FROM visits)';
+const HAS_NO_DRAFT = '(nurse_id, order_id) NOT IN (SELECT nurse_id, order_id FROM drafts)';
+const HOLDS_MESSAGES = `name = '${UNSENT_MESSAGES_DRAFT}' AND value <> '[]'`;
+
+async function removeLooseImages(store: Database, images: ImageShelf, ...[where, ...params]: Statement): Promise<void> {
+  const sql = `SELECT name FROM images WHERE ${HAS_NO_VISIT} AND ${HAS_NO_DRAFT} AND ${where}`;
+  for (const { name } of await store.read<{ name: string }>(sql, ...params)) await images.remove(name);
+}
+
+/** Removes what has outlived its time, whoever it belongs to. */
+export async function sweepExpired(store: Database, images: ImageShelf, now: number): Promise<void> {
+  await store.write(
+    ['DELETE FROM saved_copies WHERE saved_at <= ?', now - RETENTION_MS.savedCopy],
+    [`DELETE FROM drafts WHERE ${HAS_NO_VISIT} AND saved_at <= ?`, now - RETENTION_MS.looseDraft],
+  );
+  await removeLooseImages(store, images, 'saved_at <= ?', now - RETENTION_MS.looseImage);
+}
+
+/** Removes all of hers but unsent messages and what belongs to a visit that is still on the phone. */
+export async function sweepNurse(store: Database, images: ImageShelf, nurseId: string): Promise<void> {
+  await store.write(
+    ['DELETE FROM saved_copies WHERE nurse_id = ?', nurseId],
+    [`DELETE FROM drafts WHERE nurse_id = ? AND ${HAS_NO_VISIT} AND NOT (${HOLDS_MESSAGES})`, nurseId],
+  );
+  await removeLooseImages(store, images, 'nurse_id = ?', nurseId);
+}
+
+/** Unsent chat messages outlast their visit, as they would a consultation. */
+export function deleteDraftsOf(nurseId: string, orderId: string): Statement {
+  return [`DELETE FROM drafts WHERE nurse_id = ? AND order_id = ? AND NOT (${HOLDS_MESSAGES})`, nurseId, orderId];
+}
+
+export async function countUnsentMessages(store: Database, nurseId: string): Promise<number> {
+  const sql = `SELECT value FROM drafts WHERE nurse_id = ? AND ${HOLDS_MESSAGES}`;
+  const rows = await store.read<{ value: string }>(sql, nurseId);
+  return rows.reduce((sum, { value }) => sum + (JSON.parse(value) as unknown[]).length, 0);
+}
