@@ -14,6 +14,11 @@ async function removeLooseImages(store: Database, images: ImageShelf, ...[where,
   for (const { name } of await store.read<{ name: string }>(sql, ...params)) await images.remove(name);
 }
 
+/** The write-ahead log keeps old pages, and the patient details in them, until it is emptied. */
+async function emptyLog(store: Database): Promise<void> {
+  await store.read('PRAGMA wal_checkpoint(TRUNCATE)');
+}
+
 /** Removes what has outlived its time, whoever it belongs to. */
 export async function sweepExpired(store: Database, images: ImageShelf, now: number): Promise<void> {
   await store.write(
@@ -21,6 +26,7 @@ export async function sweepExpired(store: Database, images: ImageShelf, now: num
     [`DELETE FROM drafts WHERE ${HAS_NO_VISIT} AND saved_at <= ?`, now - RETENTION_MS.looseDraft],
   );
   await removeLooseImages(store, images, 'saved_at <= ?', now - RETENTION_MS.looseImage);
+  await emptyLog(store);
 }
 
 /** Removes all of hers but unsent messages and what belongs to a visit that is still on the phone. */
@@ -30,6 +36,7 @@ export async function sweepNurse(store: Database, images: ImageShelf, nurseId: s
     [`DELETE FROM drafts WHERE nurse_id = ? AND ${HAS_NO_VISIT} AND NOT (${HOLDS_MESSAGES})`, nurseId],
   );
   await removeLooseImages(store, images, 'nurse_id = ?', nurseId);
+  await emptyLog(store);
 }
 
 /** Unsent chat messages outlast their visit, as they would a consultation. */
