@@ -1,5 +1,6 @@
 // Rules, and the schemas' types alone: zod and the phone-number tables stay out of the app's bundle.
 export * from './checklist';
+export * from './conversations';
 export * from './coordinates';
 export * from './geo';
 export * from './limits';

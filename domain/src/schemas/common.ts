@@ -8,12 +8,21 @@ export const idSchema = z.string().regex(/^[\w.~-]{1,64}$/, 'must be 1–64 URL-
 export const idParamsSchema = z.object({ id: idSchema });
 
 export const instantSchema = z.iso.datetime({ offset: true, error: 'must be an ISO 8601 time with an offset' });
+/** A time that someone chose, unlike a phone's clock, which may say anything. */
+export const appointmentSchema = instantSchema.regex(/^2/, 'must lie in the years 2000 to 2999');
 export const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'must be a month such as 2027-01');
 
 export const latSchema = z.number().min(-90).max(90);
 export const lngSchema = z.number().min(-180).max(180);
 
-export const optionalText = (maxLength: number): z.ZodString => z.string().trim().max(maxLength);
+/** A field's length limit can cut an emoji in half. The stray half becomes U+FFFD, as it would in the database. */
+export const optionalText = (maxLength: number): z.ZodString =>
+  z
+    .string()
+    .trim()
+    .max(maxLength)
+    .overwrite((text) => text.replace(/\p{Surrogate}/gu, '\uFFFD'))
+    .refine((text) => !text.includes('\0'), 'must not hold a NUL character');
 export const requiredText = (maxLength: number): z.ZodString => optionalText(maxLength).min(1, 'must not be empty');
 
 /** A phone number as people type it, with China as the default country. Gives E.164. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { COORD_SYSTEMS, EARNING_STATES, ORDER_STATES, VERIFICATIONS } from '../vocabulary';
 import { centsSchema } from './catalogue';
-import { cursorQuerySchema, idSchema, instantSchema, optionalText, phoneSchema, requiredText } from './common';
+import { cursorQuerySchema, idSchema, appointmentSchema, optionalText, phoneSchema, requiredText } from './common';
 
 export const mapPositionSchema = z.object({ lat: z.number(), lng: z.number(), coordSystem: z.enum(COORD_SYSTEMS) });
 
@@ -18,7 +18,7 @@ export const newOrderSchema = z.object({
   lat: z.number().nullish(),
   lng: z.number().nullish(),
   coordSystem: z.enum(COORD_SYSTEMS).nullish(),
-  requestedAt: instantSchema,
+  requestedAt: appointmentSchema,
   notes: optionalText(LIMITS.noteLength).nullish(),
   feeCents: centsSchema.nullish(),
 });

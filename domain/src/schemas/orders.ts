@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { ORDER_KINDS, ORDER_STATES } from '../vocabulary';
 import { checklistFieldSchema } from './catalogue';
-import { clashSchema, cursorQuerySchema, instantSchema } from './common';
+import { clashSchema, cursorQuerySchema, appointmentSchema } from './common';
 import { visitProgressSchema } from './visits';
 
 const orderFactsSchema = z.object({
@@ -60,4 +60,4 @@ export const viewpointQuerySchema = z.object({
 });
 export const hallQuerySchema = viewpointQuerySchema.extend(cursorQuerySchema.shape);
 
-export const rescheduleSchema = z.object({ requestedAt: instantSchema });
+export const rescheduleSchema = z.object({ requestedAt: appointmentSchema });

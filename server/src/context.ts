@@ -1,0 +1,31 @@
+import type { EventEmitter } from 'node:events';
+
+import type { Logger } from 'pino';
+
+import type { Sessions } from './auth/sessions';
+import type { Background } from './background';
+import type { TermsCache } from './catalogue/terms';
+import type { Db } from './db/tables';
+import type { Realtime } from './realtime/realtime';
+import type { Settings } from './settings';
+
+export interface OrderChange {
+  change: 'accepted' | 'rescheduled' | 'ended';
+  order: { id: string; kind: string; nurseId: string | null };
+}
+
+/** What every part of a running server shares. */
+export interface Context {
+  settings: Settings;
+  db: Db;
+  log: Logger;
+  background: Background;
+  sessions: Sessions;
+  terms: TermsCache;
+  realtime: Realtime;
+  /** Emitted after the commit, on the server that made the change. */
+  orderChanges: EventEmitter<{ changed: [OrderChange] }>;
+  sendCode: (phone: string, code: string) => Promise<void>;
+  /** Where patients reach this server. */
+  publicUrl: () => string;
+}

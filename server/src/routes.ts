@@ -1,0 +1,42 @@
+import multipart from '@fastify/multipart';
+import { sql } from 'kysely';
+
+import { authRoutes } from './auth/routes';
+import type { Context } from './context';
+import { registerConversations } from './conversations';
+import { guardRoutes } from './http/access';
+import { DONE, doneSchema, type Api } from './http/api';
+
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
+/** Everything under /api. */
+export async function apiRoutes(api: Api, context: Context): Promise<void> {
+  const { db, log } = context;
+  await api.register(multipart);
+  guardRoutes(api, context);
+  api.addHook('onRequest', (request, reply, done) => {
+    reply.headers(API_HEADERS).header('x-request-id', request.id);
+    done();
+  });
+  if (log.isLevelEnabled('debug')) {
+    api.addHook('onResponse', async ({ id, method, routeOptions }, { statusCode, elapsedTime }) =>
+      log.debug({ requestId: id, method, route: routeOptions.url, statusCode, ms: elapsedTime }, 'request served'),
+    );
+  }
+
+  api.get(
+    '/health',
+    { config: { access: 'public' }, schema: { summary: 'Check the server', response: { 200: doneSchema } } },
+    async () => {
+      await sql`select 1`.execute(db);
+      return DONE;
+    },
+  );
+  api.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, async () => api.swagger());
+
+  for (const addRoutes of [authRoutes, registerConversations]) addRoutes(api, context);
+}
