@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import type { Availability, NewOrder, Nurse, Page, PlacedOrder, SignedIn } from '@home-nursing/domain';
+import type { AttachmentKind, Availability, NewOrder, Nurse, Page, PlacedOrder, SignedIn } from '@home-nursing/domain';
 import sharp from 'sharp';
 
 import { ALL_WEEK, ANSWERS, CATALOGUE, DOOR, HOME, inHours, PATIENT, SIGNATURE_SVG } from './samples';
@@ -37,17 +37,22 @@ export function callerFor(serverUrl: string, token?: string): Caller {
     });
     const text = await response.text();
     if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
-    return text ? JSON.parse(text) : undefined;
+    return response.headers.get('content-type')?.includes('json') ? JSON.parse(text) : text;
   };
 }
 
-export async function uploadSignature(call: Caller, orderId: string): Promise<string> {
-  const id = randomUUID();
+/** An upload of a signature's PNG, which also serves as any other picture. */
+export async function pictureForm(fields: Record<string, string> = {}): Promise<FormData> {
   const form = new FormData();
-  Object.entries({ id, kind: 'signature', orderId, at: inHours(0) }).forEach(([name, value]) => form.set(name, value));
+  Object.entries(fields).forEach(([name, value]) => form.set(name, value));
   const png = await sharp(Buffer.from(SIGNATURE_SVG)).png().toBuffer();
-  form.set('file', new Blob([new Uint8Array(png)], { type: 'image/png' }), 'signature.png');
-  await call('POST', '/attachments', form);
+  form.set('file', new Blob([new Uint8Array(png)], { type: 'image/png' }), 'picture.png');
+  return form;
+}
+
+export async function uploadPicture(call: Caller, orderId: string, kind: AttachmentKind): Promise<string> {
+  const id = randomUUID();
+  await call('POST', '/attachments', await pictureForm({ id, kind, orderId, at: inHours(0) }));
   return id;
 }
 
@@ -55,10 +60,12 @@ export async function uploadSignature(call: Caller, orderId: string): Promise<st
 export class Backend {
   readonly server: ServerProcess;
   readonly operator: Caller;
+  private readonly callAs: (token?: string) => Caller;
 
-  constructor(server: ServerProcess) {
+  constructor(server: ServerProcess, makeCaller = callerFor) {
     this.server = server;
-    this.operator = callerFor(server.url, server.operatorKey);
+    this.callAs = (token) => makeCaller(server.url, token);
+    this.operator = this.callAs(server.operatorKey);
   }
 
   /** Empties the hall and restores the sample catalogue, so that one server can serve test after test. */
@@ -84,10 +91,10 @@ export class Backend {
   /** Signs a phone in for the first time: no profile, not verified. */
   async newNurse(): Promise<TestNurse> {
     const phone = this.newPhone();
-    const anyone = callerFor(this.server.url);
+    const anyone = this.callAs();
     await anyone('POST', '/auth/code', { phone });
     const { token, nurse } = await anyone<SignedIn>('POST', '/auth/verify', { phone, code: this.codeFor(phone) });
-    return { id: nurse.id, phone, token, call: callerFor(this.server.url, token) };
+    return { id: nurse.id, phone, token, call: this.callAs(token) };
   }
 
   /** Unless told otherwise: verified, accepting, offering everything at all hours within 10 km of HOME. */
@@ -125,7 +132,7 @@ export class Backend {
       const payload = {
         ...(step === 'contact' && { outcome: 'confirmed' }),
         ...(step === 'checklist' && { answers: ANSWERS }),
-        ...(step === 'complete' && { signatureId: await uploadSignature(call, order.id) }),
+        ...(step === 'complete' && { signatureId: await uploadPicture(call, order.id, 'signature') }),
       };
       await call('POST', `/orders/${order.id}/steps`, { id: randomUUID(), step, at: inHours(0), ...DOOR, payload });
     }

@@ -20,7 +20,7 @@ export interface ServerProcess {
   /** The end of what it has printed. */
   output: () => string;
   /** Stops it and starts it again on the same port and data. SIGKILL is a crash. */
-  restart: (signal?: NodeJS.Signals) => Promise<void>;
+  restart: (signal?: NodeJS.Signals, whileStopped?: () => Promise<void>) => Promise<void>;
   stop: () => Promise<void>;
 }
 
@@ -74,7 +74,7 @@ export async function startServerProcess(settings: Record<string, string>): Prom
     operatorKey: env.OPERATOR_KEY,
     pid: () => child.pid as number,
     output: () => output,
-    restart: (signal) => endProcess(child, signal).then(start),
+    restart: (signal, whileStopped) => endProcess(child, signal).then(whileStopped).then(start),
     stop: async () => {
       process.off('exit', killWithParent);
       await endProcess(child);
