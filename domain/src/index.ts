@@ -5,6 +5,7 @@ export * from './coordinates';
 export * from './geo';
 export * from './limits';
 export * from './money';
+export * from './privacy';
 export * from './schedule';
 export type * from './schemas';
 export * from './signature';

@@ -1,11 +1,36 @@
 import multipart from '@fastify/multipart';
 import { sql } from 'kysely';
 
+import { attachmentRoutes } from './attachments/routes';
 import { authRoutes } from './auth/routes';
+import { catalogueRoutes } from './catalogue/routes';
 import type { Context } from './context';
 import { registerConversations } from './conversations';
+import { earningRoutes } from './earnings/routes';
 import { guardRoutes } from './http/access';
 import { DONE, doneSchema, type Api } from './http/api';
+import { matchingRoutes } from './matching/routes';
+import { nurseRoutes } from './nurses/routes';
+import { operatorNurseRoutes } from './operator/nurseRoutes';
+import { operatorOrderRoutes } from './operator/orderRoutes';
+import { orderRoutes } from './orders/routes';
+import { recordRoutes } from './records/routes';
+import { visitRoutes } from './visits/routes';
+
+const SUBJECTS = [
+  authRoutes,
+  nurseRoutes,
+  catalogueRoutes,
+  matchingRoutes,
+  orderRoutes,
+  visitRoutes,
+  attachmentRoutes,
+  registerConversations,
+  recordRoutes,
+  earningRoutes,
+  operatorNurseRoutes,
+  operatorOrderRoutes,
+];
 
 const API_HEADERS = {
   'cache-control': 'no-store',
@@ -38,5 +63,5 @@ export async function apiRoutes(api: Api, context: Context): Promise<void> {
   );
   api.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, async () => api.swagger());
 
-  for (const addRoutes of [authRoutes, registerConversations]) addRoutes(api, context);
+  for (const addRoutes of SUBJECTS) addRoutes(api, context);
 }

@@ -15,6 +15,7 @@ import { describeError, hasErrorCode, SetupError } from './errors';
 import { createApp } from './http/app';
 import { servePages, type PageFolders } from './http/pages';
 import { createLog } from './log';
+import { keepHallsLive } from './matching/push';
 import { admitNurseSockets } from './realtime/nurseSockets';
 import { joinPeers } from './realtime/peers';
 import { Realtime } from './realtime/realtime';
@@ -109,6 +110,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
   try {
     options.extend?.(app, context);
     admitNurseSockets(context);
+    keepHallsLive(context);
     await app.register((api) => apiRoutes(api.withTypeProvider(), context), { prefix: '/api' });
     await app.register((pages) => servePages(pages, options));
     background.every(10 * MINUTE_MS, 'drop expired rows', () => dropExpiredRows(db));

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { COORD_SYSTEMS, EARNING_STATES, ORDER_STATES, VERIFICATIONS } from '../vocabulary';
+import { COORD_SYSTEMS, EARNING_STATES, FLAGS, ORDER_STATES, VERIFICATIONS } from '../vocabulary';
 import { centsSchema } from './catalogue';
 import { cursorQuerySchema, idSchema, appointmentSchema, optionalText, phoneSchema, requiredText } from './common';
+import { orderSchema } from './orders';
 
 export const mapPositionSchema = z.object({ lat: z.number(), lng: z.number(), coordSystem: z.enum(COORD_SYSTEMS) });
 
@@ -27,11 +28,20 @@ export type NewOrder = z.infer<typeof newOrderSchema>;
 export const placedOrderSchema = z.object({ id: z.string(), patientUrl: z.string() });
 export type PlacedOrder = z.infer<typeof placedOrderSchema>;
 
+export const operatorOrderSchema = orderSchema.extend({
+  reference: z.string().nullable(),
+  flags: z.array(z.enum(FLAGS)),
+});
+export type OperatorOrder = z.infer<typeof operatorOrderSchema>;
+
 export const verificationSchema = z.object({ verification: z.enum(VERIFICATIONS) });
 export const operatorCancelSchema = z.object({ reason: requiredText(LIMITS.noteLength) });
 export const paymentSchema = z.object({ amountCents: centsSchema.min(1) });
 
-export const nursesQuerySchema = cursorQuerySchema.extend(verificationSchema.partial().shape);
+export const nursesQuerySchema = cursorQuerySchema.extend({
+  verification: z.enum(VERIFICATIONS).optional(),
+  phone: phoneSchema.optional(),
+});
 export const ordersQuerySchema = cursorQuerySchema.extend({
   state: z.enum(ORDER_STATES).optional(),
   flagged: z.stringbool().optional(),

@@ -29,3 +29,9 @@ export async function findOrCreateNurse(db: Db, phone: string): Promise<{ nurse:
     .executeTakeFirstOrThrow();
   return { nurse, isNew: nurse.id === id };
 }
+
+export async function readPhoto(db: Db, nurseId: string): Promise<Uint8Array> {
+  const photo = await db.selectFrom('nursePhotos').select('bytes').where('nurseId', '=', nurseId).executeTakeFirst();
+  if (!photo) throw notFound('photo');
+  return photo.bytes;
+}

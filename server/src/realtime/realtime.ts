@@ -14,6 +14,9 @@ interface Announcements {
   signedOut: { tokenHash: string };
   /** Each of the orders newly matches each of the nurses. */
   matched: { orderIds: string[]; nurseIds: string[] };
+  /** A change of hers took the orders out of her hall. */
+  unmatched: { orderIds: string[]; nurseId: string };
+  /** The orders left every hall. */
   withdrawn: { orderIds: string[] };
 }
 
@@ -43,8 +46,8 @@ export class Realtime {
     return this.io.to(nurseRoom(nurseId));
   }
 
-  toNurseHere(nurseId: string): ReturnType<Realtime['io']['to']> {
-    return this.io.local.to(nurseRoom(nurseId));
+  toNurseHere(...nurseIds: string[]): ReturnType<Realtime['io']['to']> {
+    return this.io.local.to(nurseIds.map(nurseRoom));
   }
 
   isConnectedHere(nurseId: string): boolean {

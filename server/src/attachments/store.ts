@@ -1,0 +1,81 @@
+import { isFinished, type Attachment, type AttachmentInput } from '@home-nursing/domain';
+import type { FastifyReply } from 'fastify';
+
+import type { Context } from '../context';
+import type { Db } from '../db/tables';
+import { notFound, Refusal } from '../errors';
+import { readOwnOrder } from '../orders/queries';
+import { digestOf } from '../secrets';
+import { recordEntry } from '../visits/entries';
+import { cleanImage, cleanSignature } from './images';
+
+/** Cleans an image and adds it to the record of one of the nurse's orders, whoever sent it. */
+export async function storeAttachment(
+  context: Context,
+  nurseId: string,
+  input: AttachmentInput,
+  file: Buffer,
+): Promise<Attachment> {
+  const { id, orderId, kind } = input;
+  await readOwnOrder(context.db, nurseId, orderId);
+  const { bytes, contentType, width, height } = await (kind === 'signature' ? cleanSignature(file) : cleanImage(file));
+  const sent = { ...input, file: digestOf(file) };
+  return recordEntry(context, {
+    nurseId,
+    orderId,
+    type: 'attachment',
+    input: sent,
+    event: kind === 'chat_image' ? undefined : { type: kind, attachmentId: id },
+    body: ({ receipt }) => ({
+      ...input,
+      ...receipt,
+      remoteUrl: `/api/attachments/${id}`,
+      uploaded: true,
+      width,
+      height,
+    }),
+    async alongside(trx, { state }) {
+      if (kind === 'chat_image' && isFinished(state)) {
+        throw new Refusal('out_of_order', 'The order has ended, and so has its chat.');
+      }
+      await trx.insertInto('attachments').values({ nurseId, id, orderId, kind, contentType, bytes }).execute();
+    },
+  });
+}
+
+/** Erases a photo. Its entry stays, so that a replay of its upload doesn't bring it back. */
+export async function removePhoto(context: Context, nurseId: string, id: string): Promise<void> {
+  const upload = await context.db
+    .selectFrom('recordEntries')
+    .select(['orderId', 'body'])
+    .where((eb) => eb.and({ nurseId, id, type: 'attachment' }))
+    .executeTakeFirstOrThrow(() => notFound('attachment'));
+  if ((upload.body as Attachment).kind !== 'photo') throw new Refusal('out_of_order', 'Only a photo can be removed.');
+  await recordEntry(context, {
+    nurseId,
+    orderId: upload.orderId,
+    type: 'removal',
+    input: { id },
+    event: { type: 'photo_removal', attachmentId: id },
+    body: ({ receipt }) => ({ id, ...receipt }),
+    alongside: (trx) =>
+      trx
+        .deleteFrom('attachments')
+        .where((eb) => eb.and({ nurseId, id }))
+        .execute(),
+  });
+}
+
+/** Replies with the image that has all of these values. */
+export async function sendAttachment(
+  db: Db,
+  reply: FastifyReply,
+  which: { id: string; kind?: Attachment['kind'] } & ({ nurseId: string } | { orderId: string }),
+): Promise<FastifyReply> {
+  const { contentType, bytes } = await db
+    .selectFrom('attachments')
+    .select(['contentType', 'bytes'])
+    .where((eb) => eb.and(which))
+    .executeTakeFirstOrThrow(() => notFound('attachment'));
+  return reply.type(contentType).send(bytes);
+}

@@ -1,0 +1,103 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { Context } from '../context';
+import { statement } from '../db/statement';
+import type { Db } from '../db/tables';
+import { selectOpenOrders, selectViewers, toBrief } from './offers';
+import { DISTANCE_KM, IS_OFFERED } from './rule';
+
+/** Orders that leave the hall within this time are announced together. */
+const WITHDRAWAL_BATCH_MS = 20;
+
+/** The key on `matches` makes the push happen once for each order and nurse. */
+const logNewMatches = (scope: string): string => `
+  insert into matches (order_id, nurse_id, distance_km)
+  select o.id, n.id, ${DISTANCE_KM} from orders o, nurses n where ${scope} and ${IS_OFFERED}
+  on conflict do nothing`;
+
+const matchOrder = statement<[string], { ids: string[] | null }>(
+  `with fresh as (${logNewMatches('o.id = $1')} returning nurse_id) select json_agg(nurse_id) as ids from fresh`,
+);
+const matchNurse = statement<[string], { ids: string[] | null }>(
+  `with fresh as (${logNewMatches('n.id = $1')} returning order_id) select json_agg(order_id) as ids from fresh`,
+);
+const selectOffered = statement<[string], { id: string }>(
+  `select o.id from orders o, nurses n where n.id = $1 and ${IS_OFFERED}`,
+);
+const selectMatched = statement<[string[]], { orderId: string; nurseIds: string[] }>(`
+  select o.id as order_id, (
+    select coalesce(json_agg(m.nurse_id), '[]') from matches m
+    where m.order_id = o.id and m.nurse_id is distinct from o.nurse_id) as nurse_ids
+  from orders o where o.id = any ($1)`);
+
+/** Call after the order's commit, so that it and a nurse who changes at that moment can't miss each other. */
+export async function pushOrder({ db, realtime }: Context, orderId: string): Promise<void> {
+  const [fresh] = await matchOrder(db, orderId);
+  if (fresh?.ids) realtime.announce('matched', { orderIds: [orderId], nurseIds: fresh.ids });
+}
+
+export async function pushToNurse({ db, realtime }: Context, nurseId: string): Promise<void> {
+  const [fresh] = await matchNurse(db, nurseId);
+  if (fresh?.ids) realtime.announce('matched', { orderIds: fresh.ids, nurseIds: [nurseId] });
+}
+
+/** Makes a change to what a nurse can do, then tells her which offers came and went. */
+export async function withRematch<Result>(
+  context: Context,
+  nurseId: string,
+  change: (trx: Db) => Promise<Result>,
+): Promise<Result> {
+  const { result, gone } = await context.db.transaction().execute(async (trx) => {
+    const before = await selectOffered(trx, nurseId);
+    const result = await change(trx);
+    const kept = new Set(before.length > 0 ? (await selectOffered(trx, nurseId)).map(({ id }) => id) : []);
+    return { result, gone: before.map(({ id }) => id).filter((id) => !kept.has(id)) };
+  });
+  if (gone.length > 0) context.realtime.announce('unmatched', { orderIds: gone, nurseId });
+  await pushToNurse(context, nurseId);
+  return result;
+}
+
+async function deliverMatches(context: Context, orderIds: string[], nurseIds: string[]): Promise<void> {
+  const { db, realtime } = context;
+  const here = nurseIds.filter((id) => realtime.isConnectedHere(id));
+  if (here.length === 0) return;
+  const viewers = await selectViewers(db, here);
+  for (const packed of await selectOpenOrders(db, orderIds)) {
+    for (const viewer of viewers) {
+      realtime.toNurseHere(viewer.id).emit('order:matched', await toBrief(context, packed, viewer));
+    }
+  }
+}
+
+async function deliverWithdrawals({ db, realtime }: Context, orderIds: string[]): Promise<void> {
+  if (realtime.socketsHere().size === 0) return;
+  for (const { orderId, nurseIds } of await selectMatched(db, orderIds)) {
+    const here = nurseIds.filter((id) => realtime.isConnectedHere(id));
+    if (here.length > 0) realtime.toNurseHere(...here).emit('order:unavailable', { id: orderId });
+  }
+}
+
+/** Keeps the halls of the nurses who are connected to this server live. */
+export function keepHallsLive(context: Context): void {
+  const { realtime, background, orderChanges } = context;
+  realtime.on('matched', ({ orderIds, nurseIds }) =>
+    background.run('push matches', () => deliverMatches(context, orderIds, nurseIds)),
+  );
+  realtime.on('unmatched', ({ orderIds, nurseId }) => {
+    for (const id of orderIds) realtime.toNurseHere(nurseId).emit('order:unavailable', { id });
+  });
+  realtime.on('withdrawn', ({ orderIds }) =>
+    background.run('withdraw offers', () => deliverWithdrawals(context, orderIds)),
+  );
+
+  const leaving: string[] = [];
+  orderChanges.on('changed', ({ change, order }) => {
+    const wasOpen = change === 'accepted' || order.nurseId === null;
+    if (!wasOpen || leaving.push(order.id) > 1) return;
+    background.run('announce withdrawn offers', async () => {
+      await sleep(WITHDRAWAL_BATCH_MS);
+      realtime.announce('withdrawn', { orderIds: leaving.splice(0) });
+    });
+  });
+}
