@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import { attachmentRoutes } from './attachments/routes';
 import { authRoutes } from './auth/routes';
+import { backupRoutes } from './backup/routes';
 import { catalogueRoutes } from './catalogue/routes';
 import type { Context } from './context';
 import { registerConversations } from './conversations';
@@ -30,6 +31,7 @@ const SUBJECTS = [
   earningRoutes,
   operatorNurseRoutes,
   operatorOrderRoutes,
+  backupRoutes,
 ];
 
 const API_HEADERS = {

@@ -1,5 +1,12 @@
-import { isFinished, type Attachment, type AttachmentInput } from '@home-nursing/domain';
+import {
+  CONVERSATION_LIMITS,
+  isFinished,
+  type Attachment,
+  type AttachmentInput,
+  type OrderState,
+} from '@home-nursing/domain';
 import type { FastifyReply } from 'fastify';
+import { sql } from 'kysely';
 
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
@@ -9,7 +16,20 @@ import { digestOf } from '../secrets';
 import { recordEntry } from '../visits/entries';
 import { cleanImage, cleanSignature } from './images';
 
-/** Cleans an image and adds it to the record of one of the nurse's orders, whoever sent it. */
+async function requireRoomInChat(trx: Db, orderId: string, state: OrderState): Promise<void> {
+  if (isFinished(state)) throw new Refusal('out_of_order', 'The order has ended, and so has its chat.');
+  const { imagesPerOrder } = CONVERSATION_LIMITS;
+  const { sent } = await trx
+    .selectFrom('recordEntries')
+    .select((eb) => eb.fn.countAll<number>().as('sent'))
+    .where((eb) => eb.and({ orderId, type: 'attachment' }))
+    .where(sql<boolean>`case when type = 'attachment' then body ->> 'kind' end = 'chat_image'`)
+    .executeTakeFirstOrThrow();
+  if (sent > imagesPerOrder)
+    throw new Refusal('too_many_photos', `A chat holds at most ${imagesPerOrder} of her images.`);
+}
+
+/** Cleans an image and adds it to the record of one of the nurse's orders. */
 export async function storeAttachment(
   context: Context,
   nurseId: string,
@@ -35,9 +55,7 @@ export async function storeAttachment(
       height,
     }),
     async alongside(trx, { state }) {
-      if (kind === 'chat_image' && isFinished(state)) {
-        throw new Refusal('out_of_order', 'The order has ended, and so has its chat.');
-      }
+      if (kind === 'chat_image') await requireRoomInChat(trx, orderId, state);
       await trx.insertInto('attachments').values({ nurseId, id, orderId, kind, contentType, bytes }).execute();
     },
   });

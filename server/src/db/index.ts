@@ -16,12 +16,14 @@ async function openPool(settings: DatabaseSettings, log: Logger, snapshot?: Blob
   return openEmbeddedPool(settings.dataDir, snapshot);
 }
 
+export function connectKysely(pool: PostgresPool): Db {
+  const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins });
+}
+
 /** Opens and migrates the database. An in-memory one can start from a snapshot. */
 export async function openDatabase(settings: DatabaseSettings, log: Logger, snapshot?: Blob): Promise<Db> {
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: await openPool(settings, log, snapshot) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  const db = connectKysely(await openPool(settings, log, snapshot));
   try {
     await migrate(db);
     return db;

@@ -19,8 +19,11 @@ export async function readNurse(db: Db, id: string): Promise<RowOf<'nurses'>> {
     .executeTakeFirstOrThrow(() => notFound('nurse'));
 }
 
-export async function findOrCreateNurse(db: Db, phone: string): Promise<{ nurse: RowOf<'nurses'>; isNew: boolean }> {
-  const id = newId();
+export async function findOrCreateNurse(
+  db: Db,
+  phone: string,
+  id = newId(),
+): Promise<{ nurse: RowOf<'nurses'>; isNew: boolean }> {
   const nurse = await db
     .insertInto('nurses')
     .values({ id, phone })

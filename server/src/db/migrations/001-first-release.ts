@@ -133,6 +133,7 @@ const visits = [
     bytes bytea not null,
     primary key (nurse_id, id)
   )`,
+  `create index attachments_by_order on attachments (order_id)`,
   `alter table attachments alter bytes set storage external`,
 ];
 

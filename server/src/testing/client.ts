@@ -1,0 +1,80 @@
+import { io, type Socket } from 'socket.io-client';
+
+// Tests read whichever fields they expect.
+// eslint-disable-next-line @typescript-eslint/no-explicit-any
+export type Loose = any;
+
+export interface Reply {
+  status: number;
+  headers: Headers;
+  /** Parsed if it is JSON, else a Buffer. */
+  body: Loose;
+}
+
+export interface Listener {
+  socket: Socket;
+  heard: { event: string; data: Loose }[];
+  /** Waits for an event that hasn't been taken yet, and takes it. */
+  next: (event: string, accept?: (data: Loose) => boolean) => Promise<Loose>;
+}
+
+/** Calls the API with one token. Paths leave out /api. */
+export class Client {
+  constructor(
+    readonly url: string,
+    readonly token = '',
+  ) {}
+
+  async send(method: string, path: string, body?: unknown): Promise<Reply> {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(`${this.url}/api${path}`, {
+      method,
+      headers: {
+        ...(this.token && { authorization: `Bearer ${this.token}` }),
+        ...(isJson && { 'content-type': 'application/json' }),
+      },
+      body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+    });
+    const { status, headers } = response;
+    const repliedJson = headers.get('content-type')?.includes('json');
+    return { status, headers, body: repliedJson ? await response.json() : Buffer.from(await response.arrayBuffer()) };
+  }
+
+  /** The body of a reply that must be a success. */
+  async ok(method: string, path: string, body?: unknown): Promise<Loose> {
+    const reply = await this.send(method, path, body);
+    if (reply.status !== 200) throw new Error(`${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`);
+    return reply.body;
+  }
+
+  /** The items of every page. */
+  async list(path: string, cursor?: string): Promise<Loose[]> {
+    const page = await this.ok('GET', cursor ? `${path}${path.includes('?') ? '&' : '?'}cursor=${cursor}` : path);
+    return page.nextCursor ? [...page.items, ...(await this.list(path, page.nextCursor))] : page.items;
+  }
+
+  /** Opens a socket. Rejects if the handshake is refused. */
+  async listen(namespace = '/', auth: object = { token: this.token }): Promise<Listener> {
+    const socket = io(this.url + namespace, { auth, transports: ['websocket'], reconnection: false, forceNew: true });
+    const heard: Listener['heard'] = [];
+    const taken = new Set<object>();
+    socket.onAny((event, data) => heard.push({ event, data }));
+    await new Promise<void>((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
+
+    async function next(event: string, accept: (data: Loose) => boolean = () => true): Promise<Loose> {
+      for (;;) {
+        const found = heard.find((entry) => entry.event === event && !taken.has(entry) && accept(entry.data));
+        if (found && taken.add(found)) return found.data;
+        await new Promise((resolve) => socket.once(event, resolve));
+      }
+    }
+    return { socket, heard, next };
+  }
+}
+
+export function formOf(fields: Record<string, string>, file?: Uint8Array): FormData {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  if (file) form.append('file', new Blob([Buffer.from(file)]), 'upload');
+  return form;
+}
