@@ -7,6 +7,7 @@ import { createTimer } from './timer';
 export interface VoiceLine {
   peer: VoicePeer;
   microphone: { enabled: boolean; stop: () => void }[];
+  onClosed?: () => void;
 }
 
 export type CallEnding = CallOutcome | 'no_microphone';
@@ -41,6 +42,7 @@ export interface VoiceCall {
 function release(line: VoiceLine): void {
   line.microphone.forEach((track) => track.stop());
   line.peer.close();
+  line.onClosed?.();
 }
 
 /** One side of a WebRTC call, from ringing to its end, which always gives the microphone back. */
