@@ -3,6 +3,7 @@ export const CONVERSATION_LIMITS = {
   /** From the answer until audio flows. */
   connectSeconds: 20,
   acknowledgeSeconds: 15,
+  socketEventsPerMinute: 600,
   /** The rest count for each party and order. */
   messagesPerMinute: 120,
   messagesPerOrder: 2000,

@@ -36,7 +36,7 @@ export type MessageInput = z.infer<typeof messageInputSchema>;
 /** `after` and `cursor` both name the last message that the reader has. */
 export const messagesQuerySchema = z.object({ after: idSchema.optional(), cursor: idSchema.optional() });
 
-export const readMarkSchema = z.object({ sequence: z.int().min(0) });
+export const readMarkSchema = z.object({ sequence: z.int32().min(0) });
 
 export const unreadChatSchema = z.object({ orderId: z.string(), kind: z.enum(ORDER_KINDS), count: z.int() });
 export type UnreadChat = z.infer<typeof unreadChatSchema>;

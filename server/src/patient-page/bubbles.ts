@@ -61,6 +61,7 @@ export function unsentBubble(
     button.addEventListener('click', () => actions[action](id));
     return button;
   });
-  const reason = element('small', '', say(REFUSAL_WORDS[refusal] ?? 'notSent'));
+  const word = refusal === 'too_large' && !image ? 'chatFull' : REFUSAL_WORDS[refusal];
+  const reason = element('small', '', say(word ?? 'notSent'));
   return element('div', 'message own refused', ...content(text, null), reason, element('div', 'buttons', ...buttons));
 }

@@ -31,7 +31,9 @@ async function deliver({ id, orderId, text, image }: UnsentMessage<Blob>): Promi
   if (!socket.connected) throw new Error('Not connected');
   const upload = image && (await uploadImage(id, image));
   if (upload && 'error' in upload) return upload;
-  return socket.timeout(REPLY_TIMEOUT_MS).emitWithAck('message:send', { id, orderId, text, attachmentId: image && id });
+  const attachmentId = upload?.data.id;
+  if (attachmentId && image) rememberImage(attachmentId, image);
+  return socket.timeout(REPLY_TIMEOUT_MS).emitWithAck('message:send', { id, orderId, text, attachmentId });
 }
 
 const queue = createMessageQueue<Blob>({

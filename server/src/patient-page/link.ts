@@ -46,7 +46,7 @@ export async function downloadImage(id: string): Promise<Blob> {
   return response.blob();
 }
 
-export async function uploadImage(id: string, image: Blob): Promise<Acknowledgement<unknown>> {
+export async function uploadImage(id: string, image: Blob): Promise<Acknowledgement<{ id: string }>> {
   if (image.size > LIMITS.uploadBytes) return { error: { code: 'too_large', message: 'The image is too large' } };
   const body = new FormData();
   body.append('file', image);
