@@ -4,9 +4,10 @@ export const CONVERSATION_LIMITS = {
   connectSeconds: 20,
   acknowledgeSeconds: 15,
   socketEventsPerMinute: 600,
-  /** The rest count for each party and order. */
+  /** These two count for each party of an order. */
   messagesPerMinute: 120,
   messagesPerOrder: 2000,
-  imagesPerOrder: 100,
+  imagesPerOrder: 200,
+  patientImagesPerMinute: 30,
   callsPerHour: 30,
 } as const;
