@@ -9,8 +9,7 @@ const CHORD_SQUARED = '((o.x - n.x) * (o.x - n.x) + (o.y - n.y) * (o.y - n.y) + 
  * Comparing chords through the globe is the same as comparing haversine distances over it. Without a home, the
  * comparison is null, so no visit matches.
  */
-export const MATCHES = `${IS_OPEN}
-  and n.verification = 'verified' and n.accepting_now
+const SUITS = `n.verification = 'verified' and n.accepting_now
   and (o.kind <> 'visit' or (
     ${CHORD_SQUARED} <= n.reach
     and o.requested_at > now()
@@ -19,9 +18,14 @@ export const MATCHES = `${IS_OPEN}
   ))
   and o.item_id = any (n.item_ids)`;
 
-/** A match that she hasn't passed. A subquery of one value is tried last, on the few rows that the rule lets through. */
-export const IS_OFFERED = `${MATCHES}
-  and (select true from passes p where p.nurse_id = n.id and p.order_id = o.id) is null`;
+export const MATCHES = `${IS_OPEN} and ${SUITS}`;
+
+/**
+ * A match that she hasn't passed. CASE keeps the look-up of passes last, and hides the rule from the planner, which
+ * would otherwise guess that almost nothing matches and sort every open order, rather than stop after a page.
+ */
+export const IS_OFFERED = `${IS_OPEN} and case when ${SUITS}
+  then (select true from passes p where p.nurse_id = n.id and p.order_id = o.id) is null else false end`;
 
 export const DISTANCE_KM = `${2 * EARTH_RADIUS_KM} * asin(sqrt(${CHORD_SQUARED}) / 2)`;
 
