@@ -45,6 +45,8 @@ const webAddress = z
   .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
   .regex(/^\w+:\/\/[^@/]*(\/|$)/, 'must not hold a user name or password: put a secret in its path or query');
 
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const databaseSchema = z.object({
   DATA_DIR: z.string().default('.data/server'),
   DATABASE_URL: z
@@ -69,7 +71,13 @@ const serverSchema = z.object({
   ICE_SERVERS: z
     .preprocess(parseJson, z.array(iceServerSchema, { error: 'must be JSON such as [{"urls":"stun:host:3478"}]' }))
     .default([]),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((entry) => proxyAddress.safeParse(entry.trim()).success),
+      "must list the proxies' addresses or ranges, such as 127.0.0.1,10.0.0.0/8",
+    )
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
