@@ -76,20 +76,25 @@ function scaleText(factor: number): () => void {
   return () => originals.forEach(({ element, inline }) => Object.assign(element.style, inline));
 }
 
-/** Retries, so that a sheet which is still sliding in or a layout which is still settling can finish. */
-async function expectSoundLayout(page: Page, condition: string): Promise<void> {
-  const faults = () => page.evaluate(findLayoutFaults, MIN_TARGET_PX);
-  await expect.poll(faults, { message: `Layout ${condition}`, timeout: 4000 }).toEqual([]);
+/** Looks again after a fault, so that a sheet which is still fading in or a layout which is still settling can finish. */
+async function expectNone(page: Page, findFaults: () => Promise<string[]>, message: string): Promise<void> {
+  let faults = await findFaults();
+  for (let retry = 0; retry < 4 && faults.length > 0; retry++) faults = await page.waitForTimeout(400).then(findFaults);
+  expect(faults, message).toEqual([]);
+}
+
+function expectSoundLayout(page: Page, condition: string): Promise<void> {
+  return expectNone(page, () => page.evaluate(findLayoutFaults, MIN_TARGET_PX), `Layout ${condition}`);
 }
 
 /** The screen has no axe violation, no target under 48 px and no text cut off. */
 export async function expectAccessible(page: Page): Promise<void> {
   await expectSoundLayout(page, 'at the normal size');
-  const violations = async () =>
+  const findViolations = async () =>
     (await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_AA).analyze()).violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)}\n${failureSummary}`),
     );
-  await expect.poll(violations, { message: 'axe' }).toEqual([]);
+  await expectNone(page, findViolations, 'axe');
 }
 
 /** As `expectAccessible`, and the layout also holds at 200% text and on a phone 320 px wide. */

@@ -60,7 +60,7 @@ export async function uploadPicture(call: Caller, orderId: string, kind: Attachm
 export class Backend {
   readonly server: ServerProcess;
   readonly operator: Caller;
-  private readonly callAs: (token?: string) => Caller;
+  readonly callAs: (token?: string) => Caller;
 
   constructor(server: ServerProcess, makeCaller = callerFor) {
     this.server = server;

@@ -28,6 +28,11 @@ export function runLine(line: string, options: SpawnOptions = {}): Promise<strin
   return run(line, [], { shell: true, ...options });
 }
 
+/** By default a signal ends Node without running its `exit` handlers, which stop the servers that it started. */
+export function cleanUpOnSignals(): void {
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
+}
+
 export function findOnPath(...names: string[]): string | undefined {
   const folders = process.env.PATH?.split(delimiter) ?? [];
   return names.flatMap((name) => folders.map((folder) => join(folder, name))).find((path) => existsSync(path));

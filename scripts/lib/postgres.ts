@@ -1,5 +1,6 @@
-import { existsSync, readdirSync } from 'node:fs';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { spawnSync } from 'node:child_process';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { chown, mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
@@ -47,12 +48,19 @@ export async function startCluster(settings: Record<string, string> = {}): Promi
   await run(join(programs, 'initdb'), ['--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-sync'], options);
   await control('start', '-o', flags.map(([name, value]) => `-c ${name}=${value}`).join(' '));
 
+  function removeNow(): void {
+    spawnSync(join(programs, 'pg_ctl'), ['stop', '--wait', '--mode=fast'], options);
+    rmSync(folder, { recursive: true });
+  }
+  // The cluster is a daemon, which would outlive this process.
+  process.once('exit', removeNow);
+
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     restart: () => control('restart'),
     remove: async () => {
-      await control('stop');
-      await rm(folder, { recursive: true });
+      process.off('exit', removeNow);
+      removeNow();
     },
   };
 }
