@@ -8,6 +8,7 @@ import type { TermsCache } from './catalogue/terms';
 import type { Db } from './db/tables';
 import type { Realtime } from './realtime/realtime';
 import type { Settings } from './settings';
+import type { RecentVisits } from './visits/recentVisits';
 
 export interface OrderChange {
   change: 'accepted' | 'rescheduled' | 'ended';
@@ -22,6 +23,7 @@ export interface Context {
   background: Background;
   sessions: Sessions;
   terms: TermsCache;
+  recentVisits: RecentVisits;
   realtime: Realtime;
   /** Emitted after the commit, on the server that made the change. */
   orderChanges: EventEmitter<{ changed: [OrderChange] }>;

@@ -21,6 +21,7 @@ import { joinPeers } from './realtime/peers';
 import { Realtime } from './realtime/realtime';
 import { apiRoutes } from './routes';
 import type { Settings } from './settings';
+import { RecentVisits } from './visits/recentVisits';
 import { callWebhook } from './webhook';
 
 const LONGEST_SHUTDOWN_MS = 10_000;
@@ -63,6 +64,7 @@ async function createContext(settings: Settings, options: ServerOptions): Promis
     background: new Background(log),
     sessions: new Sessions(db),
     terms: new TermsCache(),
+    recentVisits: new RecentVisits(),
     realtime: new Realtime(),
     orderChanges: new EventEmitter(),
     sendCode:

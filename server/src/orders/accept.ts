@@ -50,10 +50,11 @@ async function tryClaim(db: Db, nurseId: string, orderId: string): Promise<Shown
 
 /** One statement checks the match and the overlap, and claims. Only a refusal needs more, to say why. */
 export async function acceptOrder(context: Context, nurseId: string, orderId: string): Promise<ShownOrder> {
-  const { db, orderChanges } = context;
+  const { db, orderChanges, recentVisits } = context;
   for (let attempt = 0; attempt < 3; attempt++) {
     const won = await tryClaim(db, nurseId, orderId);
     if (won) {
+      if (won.kind === 'visit') recentVisits.remember(nurseId, orderId, { ...won, flags: [] });
       orderChanges.emit('changed', { change: 'accepted', order: won });
       return won;
     }

@@ -14,8 +14,8 @@ import { statement } from '../db/statement';
 import type { Db, EntryType } from '../db/tables';
 import { addEarning } from '../earnings/queries';
 import { hasErrorCode, notFound, Refusal } from '../errors';
-import type { StoredOrder } from '../orders/queries';
 import { digestOf } from '../secrets';
+import type { VisitFacts } from './recentVisits';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -41,11 +41,6 @@ export interface Entry<Body> {
   alongside?: (trx: Db, order: VisitFacts) => Promise<unknown>;
 }
 
-export type VisitFacts = Pick<
-  StoredOrder,
-  'kind' | 'state' | 'termsId' | 'lat' | 'lng' | 'acceptedAt' | 'progress' | 'flags' | 'revision' | 'cancelledBy'
->;
-
 const selectFacts = statement<
   [nurseId: string, orderId: string, id: string, type: EntryType],
   VisitFacts & { earlier: [digest: string, body: unknown] | null }
@@ -62,10 +57,17 @@ const append = statement<unknown[], object>(`
       ended_at = case when $6 then now() else ended_at end,
       held = case when $7 then null else held end
     where id = $1 and revision = $2
+      and (select true from record_entries e where e.nurse_id = orders.nurse_id and e.id = $9 and e.type = $8) is null
     returning id, nurse_id, revision)
   insert into record_entries (nurse_id, order_id, sequence, type, id, digest, body)
   select nurse_id, id, revision, $8, $9, $10, $11 from moved
   returning sequence`);
+
+const idReused = (id: string): Refusal => new Refusal('id_reused', `The id ${id} was already used for something else.`);
+
+function unlessRefusal(error: unknown): undefined {
+  if (!(error instanceof Refusal)) throw error;
+}
 
 async function judge(context: Context, order: VisitFacts, entry: Entry<unknown>): Promise<Outcome> {
   const { orderId, event } = entry;
@@ -100,7 +102,7 @@ async function payFee(trx: Db, nurseId: string, id: string): Promise<void> {
 
 /** False if another write to the order came first. */
 async function store(
-  { db, orderChanges }: Context,
+  { db, orderChanges, recentVisits }: Context,
   order: VisitFacts,
   entry: Entry<unknown>,
   { progress, flags, digest, body }: Outcome & { digest: string; body: unknown },
@@ -122,31 +124,54 @@ async function store(
     return true;
   }
 
-  const stored = await (alongside || earns ? db.transaction().execute(write) : write(db));
+  const stored = await (alongside || earns ? db.transaction().execute(write) : write(db)).catch((error: unknown) => {
+    // The same id arrived for another order at the same moment.
+    throw hasErrorCode(error, UNIQUE_VIOLATION) ? idReused(entry.input.id) : error;
+  });
+  if (stored && !isFinished(state)) {
+    recentVisits.remember(nurseId, orderId, {
+      ...order,
+      state,
+      progress,
+      flags: allFlags,
+      revision: order.revision + 1,
+    });
+  } else {
+    recentVisits.forget(nurseId, orderId);
+  }
   if (stored && ends)
     orderChanges.emit('changed', { change: 'ended', order: { id: orderId, kind: order.kind, nurseId } });
   return stored;
 }
 
+/** Judges the entry by these facts. Undefined if they turn out to be stale, or the id has been used. */
+async function attempt<Body>(
+  context: Context,
+  order: VisitFacts,
+  entry: Entry<Body>,
+  digest: string,
+): Promise<{ body: Body } | undefined> {
+  const outcome = await judge(context, order, entry);
+  const body = entry.body(outcome);
+  return (await store(context, order, entry, { ...outcome, digest, body })) ? { body } : undefined;
+}
+
 /** Checks an entry against the visit's rules and stores it once. The same id and content again gets the same body. */
 export async function recordEntry<Body>(context: Context, entry: Entry<Body>): Promise<Body> {
-  const digest = digestOf(stringify([entry.orderId, entry.input]));
-  let collided = false;
+  const { nurseId, orderId, type, input } = entry;
+  const digest = digestOf(stringify([orderId, input]));
+
+  const remembered = context.recentVisits.recall(nurseId, orderId);
+  // Only a success can be trusted from memory. A refusal is tried again on what the database holds.
+  const quick = remembered && (await attempt(context, remembered, entry, digest).catch(unlessRefusal));
+  if (quick) return quick.body;
+
   for (;;) {
-    const [order] = await selectFacts(context.db, entry.nurseId, entry.orderId, entry.input.id, entry.type);
+    const [order] = await selectFacts(context.db, nurseId, orderId, input.id, type);
     if (!order) throw notFound('order');
     if (order.earlier?.[0] === digest) return order.earlier[1] as Body;
-    if (order.earlier || collided) {
-      throw new Refusal('id_reused', `The id ${entry.input.id} was already used for something else.`);
-    }
-
-    const outcome = await judge(context, order, entry);
-    const body = entry.body(outcome);
-    try {
-      if (await store(context, order, entry, { ...outcome, digest, body })) return body;
-    } catch (error) {
-      if (!hasErrorCode(error, UNIQUE_VIOLATION)) throw error;
-      collided = true;
-    }
+    if (order.earlier) throw idReused(input.id);
+    const stored = await attempt(context, order, entry, digest);
+    if (stored) return stored.body;
   }
 }
