@@ -103,6 +103,8 @@ export function closeChat(): void {
 
 export function setUpChat(): void {
   textBox.maxLength = LIMITS.noteLength;
+  // The keyboard or a ringing call takes room, and the latest message must stay in sight.
+  new ResizeObserver(() => (log.scrollTop = log.scrollHeight)).observe(log);
   socket.on('message:new', (message) => receive([message]));
 
   composer.addEventListener('submit', (event) => {

@@ -18,7 +18,7 @@ function paint(): void {
   for (const labelled of document.querySelectorAll<HTMLElement>('[data-word]')) {
     setText(labelled, say(labelled.dataset.word as Word));
   }
-  const nurse = view?.nurseName ? [`${say('nurse')} ${view.nurseName}`] : [];
+  const nurse = view?.nurseName ? [`${say('nurse')}: ${view.nurseName}`] : [];
   setText(byId('language'), say('otherLanguage'));
   setText(byId('title'), view?.itemName ?? say('name'));
   setText(byId('subtitle'), view ? [...nurse, sayTime(view.requestedAt)].join(' · ') : '');

@@ -169,7 +169,7 @@ button.danger {
   height: 12rem;
   border-radius: 18px;
   background: var(--hairline);
-  object-fit: contain;
+  object-fit: cover;
 }
 .message small {
   color: var(--secondary);
