@@ -9,7 +9,7 @@ import { listenToNurses, listenToPatients } from './sockets';
 
 async function followOrder(context: Context, { change, order: { id, kind, nurseId } }: OrderChange): Promise<void> {
   const pages = patientSockets(context).to(id);
-  pages.emit('order:changed');
+  if (change !== 'accepted') pages.emit('order:changed');
   if (change === 'ended') pages.disconnectSockets();
   if (!nurseId || change === 'rescheduled') return;
 
@@ -27,6 +27,10 @@ export function registerConversations(api: Api, context: Context): void {
   for (const addRoutes of [contactRoutes, consultationRoutes, patientRoutes]) addRoutes(api, context);
   listenToNurses(context);
   listenToPatients(context);
+  // Every server hears of accepted orders in batches anyway, which spares each acceptance a broadcast of its own.
+  context.realtime.on('withdrawn', ({ orderIds }) => {
+    for (const id of orderIds) patientSockets(context).local.to(id).emit('order:changed');
+  });
   context.orderChanges.on('changed', (change) =>
     context.background.run("tell an order's parties of a change", () => followOrder(context, change)),
   );
