@@ -26,3 +26,7 @@ export function describeError(error: unknown): string {
   const { message, code, cause } = error as NodeJS.ErrnoException;
   return cause ? describeError(cause) : message || code || String(error);
 }
+
+export function unusableFolder(folder: string, error: unknown): SetupError {
+  return new SetupError(`The data folder ${folder} (DATA_DIR) can't be used: ${describeError(error)}`);
+}

@@ -9,7 +9,16 @@ export const idParamsSchema = z.object({ id: idSchema });
 
 export const instantSchema = z.iso.datetime({ offset: true, error: 'must be an ISO 8601 time with an offset' });
 /** A time that someone chose, unlike a phone's clock, which may say anything. */
-export const appointmentSchema = instantSchema.regex(/^2/, 'must lie in the years 2000 to 2999');
+export const appointmentSchema = z
+  .string()
+  // Spreadsheets and other languages' libraries write `2030-01-08 10:00+0800`.
+  .overwrite((typed) =>
+    foldTyping(typed)
+      .replace(/^(\S{10})[ T](\d\d:\d\d)(?=[Z+-])/, '$1T$2:00')
+      .replace(/^(\S{10}) /, '$1T')
+      .replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .pipe(instantSchema.regex(/^2/, 'must lie in the years 2000 to 2999'));
 export const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'must be a month such as 2027-01');
 
 export const latSchema = z.number().min(-90).max(90);

@@ -66,6 +66,20 @@ describe.runIf(ON_POSTGRES)('two servers on one PostgreSQL', () => {
     await other.anonymous.ok('POST', '/auth/verify', { phone, code: one.codes.get(phone) });
   });
 
+  test('take turns at one visit, though each remembers an older state of it', async () => {
+    const [one, other] = await twoServers();
+    const [nurse, { id }] = [await one.addNurse(), await one.placeOrder()];
+    const elsewhere = via(other.url, nurse);
+    await nurse.drive(id, 'en_route');
+    await elsewhere.step(id, 'arrive');
+    expect((await nurse.step(id, 'arrive')).body.code).toBe('out_of_order');
+    await nurse.step(id, 'start');
+    expect((await elsewhere.step(id, 'checklist')).status).toBe(200);
+    const signatureId = await nurse.sign(id);
+    await elsewhere.step(id, 'checklist', { answers: {} });
+    expect((await nurse.step(id, 'complete', { signatureId })).body.code).toBe('checklist_incomplete');
+  });
+
   test('lose nothing when one is killed in mid-visit', async () => {
     const survivor = await startTestServer();
     onTestFinished(survivor.close);

@@ -50,7 +50,7 @@ test("a removal can be repeated, and the upload's replay doesn't bring the photo
   const fields = { id: 'photo-1', at: inHours(0) };
   const first = await upload('photo', jpeg, fields);
   expect((await upload('photo', await makeJpeg(64, 48, 'red'), fields)).code).toBe('id_reused');
-  for (const _ of ['sent', 'replayed']) await nurse.ok('DELETE', '/attachments/photo-1');
+  for (let sent = 0; sent < 2; sent++) await nurse.ok('DELETE', '/attachments/photo-1');
   expect(await upload('photo', jpeg, fields)).toEqual(first);
   expect(await stored()).toEqual([]);
   expect((await nurse.send('GET', '/attachments/photo-1')).status).toBe(404);

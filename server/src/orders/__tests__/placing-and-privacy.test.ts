@@ -33,6 +33,13 @@ test.each([
   await expect(placeOrder(changes)).rejects.toThrow(new RegExp(`400 .*${cause.source}`));
 });
 
+test.each(['2099-01-08 10:00:00+08:00', '2099-01-08T10:00:00+0800', '2099-01-08 10:00+0800', '2099-01-08T02:00Z'])(
+  'the time %s is read like its tidy form',
+  async (requestedAt) => {
+    expect((await readOrder((await placeOrder({ requestedAt })).id)).requestedAt).toBe('2099-01-08T02:00:00.000Z');
+  },
+);
+
 test('a consultation needs no address', async () => {
   const { patientName, patientPhone } = PATIENT;
   const order = { itemId: 'consult-text', patientName, patientPhone, requestedAt: inHours(1) };

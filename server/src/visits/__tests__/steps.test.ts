@@ -168,7 +168,7 @@ describe('ways out', () => {
     const items = [{ note: 'NUL \0 and half an emoji \ud83d' }, { photo: 'A'.repeat(3_000_000) }];
     const evidence = stamped('evidence', { kind: 'refused_upload', items });
     await post('incidents', stamped('help', { kind: 'cannot_finish', note: 'Patient collapsed' }));
-    for (const _ of ['sent', 'replayed']) expect((await post('incidents', evidence)).status).toBe(200);
+    for (let sent = 0; sent < 2; sent++) expect((await post('incidents', evidence)).status).toBe(200);
     expect((await step('contact')).step).toBe('contact');
     expect(await record()).toMatchObject({
       flags: ['cannot_finish', 'refused_upload'],
