@@ -62,8 +62,8 @@ async function deliverMatches(context: Context, orderIds: string[], nurseIds: st
   const { db, realtime } = context;
   const here = nurseIds.filter((id) => realtime.isConnectedHere(id));
   if (here.length === 0) return;
-  const viewers = await selectViewers(db, here);
-  for (const packed of await selectOpenOrders(db, orderIds)) {
+  const [viewers, orders] = await Promise.all([selectViewers(db, here), selectOpenOrders(db, orderIds)]);
+  for (const packed of orders) {
     for (const viewer of viewers) {
       realtime.toNurseHere(viewer.id).emit('order:matched', await toBrief(context, packed, viewer));
     }
