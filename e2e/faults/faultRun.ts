@@ -34,7 +34,7 @@ export interface FaultReport {
   problems: string[];
 }
 
-/** The chance of a kill before or after any one statement or file write: about one a visit. */
+/** The chance of a kill before or after any one statement or file write: about one in two visits. */
 const APP_KILL_RATE = 0.003;
 const STALL_MS = 90_000;
 
