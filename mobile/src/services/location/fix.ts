@@ -1,0 +1,29 @@
+import type { Position } from '@home-nursing/domain';
+
+export interface Fix extends Position {
+  takenAt: number;
+}
+
+export type LocationAccess =
+  | 'granted'
+  /** Allowed, but only to within kilometres. */
+  | 'approximate'
+  /** Not asked yet, or denied in a way that lets the app ask again. */
+  | 'askable'
+  /** Only the phone's or browser's settings can allow it now. */
+  | 'blocked'
+  | 'switched_off';
+
+export function givesFixes(access: LocationAccess | null): boolean {
+  return access === 'granted' || access === 'approximate';
+}
+
+/** The phone's or the browser's source of positions. */
+export interface Sensor {
+  readAccess: () => Promise<LocationAccess>;
+  askForAccess: () => Promise<LocationAccess>;
+  /** Null where the app can't open the settings. */
+  openSettings: (() => Promise<void>) | null;
+  /** Resolves to the function that stops the watch. */
+  watch: (onFix: (fix: Fix) => void) => Promise<() => void>;
+}
