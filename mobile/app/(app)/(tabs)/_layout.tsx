@@ -1,0 +1,8 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { MainTabs } from '@/src/components/navigation/MainTabs';
+
+export default function TabbedArea(): ReactElement {
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <MainTabs {...props} />} />;
+}

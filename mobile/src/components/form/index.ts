@@ -1,0 +1,3 @@
+export * from './choices';
+export * from './DateInput';
+export * from './TextBox';

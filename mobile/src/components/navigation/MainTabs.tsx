@@ -1,0 +1,50 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Tappable } from '@/src/components/shared';
+import { AppText, colors, gaps, Icon, Inline, radii, sizes } from '@/src/design-system';
+import { words } from '@/src/i18n/words';
+
+const TABS = [
+  ['index', 'list-ul'],
+  ['visits', 'medkit'],
+  ['consultations', 'comments'],
+  ['earnings', 'money'],
+  ['me', 'user'],
+] as const;
+
+export function MainTabs({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  return (
+    <Inline wrap role="tablist" gap="none" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(([name, icon]) => {
+        const isActive = state.routes[state.index]?.name === name;
+        const color = isActive ? 'primary' : 'secondary';
+        return (
+          <Tappable
+            key={name}
+            role="tab"
+            aria-label={words.common.tabs[name]}
+            aria-selected={isActive}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isActive && styles.activePill]}>
+              <Icon name={icon} size="iconLarge" color={color} />
+            </View>
+            <AppText variant="caption" color={color}>
+              {words.common.tabs[name]}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.card, borderTopWidth: sizes.hairline, borderColor: colors.hairline },
+  tab: { flexGrow: 1, minHeight: sizes.tabBar, alignItems: 'center', justifyContent: 'center' },
+  pill: { paddingHorizontal: gaps.md, paddingVertical: gaps.xs, borderRadius: radii.pill },
+  activePill: { backgroundColor: colors.primaryTint },
+});

@@ -1,0 +1,34 @@
+import type { EarningState, OrderState } from '@home-nursing/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, gaps, radii, tones, type Tone } from '@/src/design-system';
+
+/** One colour for each state, on every screen. Its word is in `words.common`. */
+export const STATE_TONES: Record<OrderState | EarningState, Tone> = {
+  open: 'offer',
+  accepted: 'primary',
+  contacted: 'primary',
+  en_route: 'warning',
+  arrived: 'warning',
+  in_service: 'warning',
+  completed: 'success',
+  cancelled: 'danger',
+  pending: 'warning',
+  settled: 'success',
+  reversed: 'danger',
+};
+
+export function Badge({ label, tone }: { label: string; tone: Tone }): ReactElement {
+  return (
+    <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+      <AppText variant="caption" tone={tone}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { maxWidth: '100%', borderRadius: radii.md, paddingHorizontal: gaps.sm, paddingVertical: gaps.xs },
+});

@@ -1,0 +1,55 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet, type ImageStyle, type StyleProp } from 'react-native';
+
+import { colors, Icon, radii, sizes } from '@/src/design-system';
+import { words } from '@/src/i18n/words';
+import { fetchImage } from '@/src/services/images';
+
+import { Tappable } from './Tappable';
+
+interface ProtectedImageProps {
+  path: string;
+  label: string;
+  resizeMode?: 'cover' | 'contain';
+  style?: StyleProp<ImageStyle>;
+}
+
+/** A picture on the server, which needs her token. */
+export function ProtectedImage({ path, label, resizeMode, style }: ProtectedImageProps): ReactElement {
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['image', path],
+    queryFn: () => fetchImage(path),
+    staleTime: 'static',
+  });
+  return isError ? (
+    <Tappable
+      aria-label={words.common.imageFailed}
+      onPress={() => void refetch()}
+      style={[styles.image, styles.failed, style]}
+    >
+      <Icon name="refresh" />
+    </Tappable>
+  ) : (
+    <Image
+      accessible
+      accessibilityIgnoresInvertColors
+      role="img"
+      aria-label={label}
+      source={data ? { uri: data } : undefined}
+      resizeMode={resizeMode}
+      style={[styles.image, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  image: {
+    width: sizes.figure,
+    height: sizes.figure,
+    maxWidth: '100%',
+    borderRadius: radii.lg,
+    backgroundColor: colors.hairline,
+  },
+  failed: { alignItems: 'center', justifyContent: 'center' },
+});

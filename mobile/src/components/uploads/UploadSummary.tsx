@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/src/components/shared/Notice';
+import { useOpenVisits } from '@/src/hooks/useOpenVisits';
+import { uploads } from '@/src/i18n/wording/uploads';
+
+import { summariseUploads } from './describeUpload';
+
+/** One line on what waits, for one visit or for all. It draws nothing when the server has everything. */
+export function UploadSummary({ orderId }: { orderId?: string }): ReactElement | null {
+  const { visits } = useOpenVisits();
+  const summary = summariseUploads(visits.filter(({ order }) => !orderId || order.id === orderId));
+  if (!summary) return null;
+  const action = { label: uploads.review, onPress: () => router.push('/uploads') };
+  return <Notice tone={summary.hasRefusal ? 'danger' : 'warning'} message={summary.line} action={action} />;
+}

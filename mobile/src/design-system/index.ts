@@ -1,0 +1,4 @@
+export * from './AppText';
+export * from './Icon';
+export * from './layout';
+export * from './theme';

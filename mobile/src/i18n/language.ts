@@ -1,0 +1,14 @@
+import { getLocales } from 'expo-localization';
+
+export type Language = 'en' | 'zh';
+
+/** The first of the phone's languages that the app speaks. */
+export const language: Language =
+  getLocales()
+    .map(({ languageCode }) => languageCode)
+    .find((code) => code === 'en' || code === 'zh') ?? 'en';
+
+/** Picks the phone's language. The compiler holds the Chinese to the same keys and arguments as the English. */
+export function inBothLanguages<Wording>(english: Wording, chinese: NoInfer<Wording>): Wording {
+  return language === 'zh' ? chinese : english;
+}

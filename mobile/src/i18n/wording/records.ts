@@ -1,0 +1,3 @@
+import { inBothLanguages } from '../language';
+
+export const records = inBothLanguages({}, {});

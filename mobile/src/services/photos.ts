@@ -1,0 +1,47 @@
+import { LIMITS } from '@home-nursing/domain';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import { PhotoFailure } from './photoFailure';
+
+export type PhotoSource = 'camera' | 'library';
+export type PickedPhoto = Pick<ImagePicker.ImagePickerAsset, 'uri' | 'fileSize'>;
+
+const JPEG_QUALITY = 0.8;
+
+/** Empty if she backs out. A browser ignores `limit`, so the caller counts too. */
+export async function pickPhotos(source: PhotoSource, limit = 1): Promise<PickedPhoto[]> {
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+    throw new PhotoFailure('cameraDenied');
+  }
+  const picking =
+    source === 'camera'
+      ? ImagePicker.launchCameraAsync({ mediaTypes: 'images' })
+      : ImagePicker.launchImageLibraryAsync({
+          mediaTypes: 'images',
+          allowsMultipleSelection: limit > 1,
+          selectionLimit: limit,
+        });
+  const { assets } = await picking.catch(() => {
+    throw new PhotoFailure('badImage');
+  });
+  return assets ?? [];
+}
+
+/** Gives the temporary URI of an upright JPEG, no larger than the limit and without metadata. */
+export async function compressPhoto({ uri, fileSize = 0 }: PickedPhoto): Promise<string> {
+  if (fileSize > LIMITS.uploadBytes) throw new PhotoFailure('tooLarge');
+  // The picker's own width and height can ignore the EXIF turn, so the decoded picture is measured.
+  const context = ImageManipulator.manipulate(uri);
+  const upright = await context.renderAsync().catch(() => {
+    throw new PhotoFailure('badImage');
+  });
+  const longSide = upright.width >= upright.height ? 'width' : 'height';
+  const fitted =
+    upright[longSide] > LIMITS.photoEdgePx
+      ? await context.resize({ [longSide]: LIMITS.photoEdgePx }).renderAsync()
+      : upright;
+  const saved = await fitted.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  new Set([context, upright, fitted]).forEach((native) => native.release());
+  return saved.uri;
+}
