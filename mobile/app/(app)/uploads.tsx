@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/src/components/form/Button';
-import { EmptyState } from '@/src/components/shared/EmptyState';
-import { Notice } from '@/src/components/shared/Notice';
-import { Screen } from '@/src/components/shared/Screen';
+import { Button, Notice, Placeholder, ScreenFrame } from '@/src/components/shared';
 import { WaitingCard } from '@/src/components/uploads/WaitingCard';
 import { useObserved } from '@/src/hooks/useObserved';
 import { useOpenVisits } from '@/src/hooks/useOpenVisits';
@@ -17,14 +14,18 @@ export default function UploadsScreen(): ReactElement {
   const waiting = visits.filter((visit) => visit.waiting.length > 0);
   const hasWaiting = waiting.length > 0;
   return (
-    <Screen title={uploads.title} footer={hasWaiting && <Button label={uploads.retryNow} onPress={retryUploads} />}>
-      {hasWaiting && !isOnline && <Notice tone="warning" message={uploads.offline} />}
+    <ScreenFrame
+      back
+      title={uploads.title}
+      footer={hasWaiting && <Button label={uploads.retryNow} onPress={retryUploads} />}
+    >
+      {hasWaiting && !isOnline && <Notice tone="warning" text={uploads.offline} />}
       {waiting.map((visit) => (
         <WaitingCard key={visit.order.id} visit={visit} />
       ))}
       {!hasWaiting && !isLoading && (
-        <EmptyState icon="check" title={uploads.allUploaded} message={uploads.allUploadedHelp} />
+        <Placeholder icon="check" title={uploads.allUploaded} help={uploads.allUploadedHelp} />
       )}
-    </Screen>
+    </ScreenFrame>
   );
 }

@@ -2,10 +2,8 @@ import { LIMITS } from '@home-nursing/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/src/components/form/Button';
-import { Field } from '@/src/components/form/Field';
-import { Notice } from '@/src/components/shared/Notice';
-import { Sheet } from '@/src/components/shared/Sheet';
+import { TextBox } from '@/src/components/form';
+import { Button, Notice, Sheet } from '@/src/components/shared';
 import { AppText, Column } from '@/src/design-system';
 import { useCorrection } from '@/src/hooks/useCorrection';
 import { uploads } from '@/src/i18n/wording/uploads';
@@ -32,7 +30,7 @@ export function RefusalChoices({ orderId, refused }: { orderId: string; refused:
 
   return (
     <Column gap="sm">
-      {problem && <Notice tone="danger" message={problem} />}
+      {problem && <Notice tone="danger" text={problem} />}
       {remediesFor(refused).map((remedy, index) => (
         <Button
           key={remedy.action}
@@ -45,7 +43,7 @@ export function RefusalChoices({ orderId, refused }: { orderId: string; refused:
       {chosen && (
         <Sheet title={chosen.title} onClose={() => setChosen(null)}>
           <AppText color="secondary">{chosen.help}</AppText>
-          <Field
+          <TextBox
             label={uploads.note}
             value={note}
             onChangeText={setNote}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/src/components/shared/Notice';
+import { Button, Notice } from '@/src/components/shared';
 import { useOpenVisits } from '@/src/hooks/useOpenVisits';
 import { uploads } from '@/src/i18n/wording/uploads';
 
@@ -12,6 +12,9 @@ export function UploadSummary({ orderId }: { orderId?: string }): ReactElement |
   const { visits } = useOpenVisits();
   const summary = summariseUploads(visits.filter(({ order }) => !orderId || order.id === orderId));
   if (!summary) return null;
-  const action = { label: uploads.review, onPress: () => router.push('/uploads') };
-  return <Notice tone={summary.hasRefusal ? 'danger' : 'warning'} message={summary.line} action={action} />;
+  return (
+    <Notice tone={summary.hasRefusal ? 'danger' : 'warning'} text={summary.line}>
+      <Button variant="plain" label={uploads.review} onPress={() => router.push('/uploads')} />
+    </Notice>
+  );
 }
