@@ -1,7 +1,13 @@
-import type { Availability, Offerings } from '@home-nursing/domain';
+import type { Availability, Offerings, ServiceItem } from '@home-nursing/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { fetchAvailability, fetchOfferings, saveAvailability, saveOfferings } from '@/src/services/profile';
+import {
+  fetchAvailability,
+  fetchCatalogue,
+  fetchOfferings,
+  saveAvailability,
+  saveOfferings,
+} from '@/src/services/profile';
 import { queryClient, refetchAfresh } from '@/src/services/queryClient';
 
 import { useServerData, type ServerData } from './useServerData';
@@ -35,4 +41,8 @@ export function useAvailability(): ServerData<Availability> {
 
 export function useAvailabilityChange(): UseMutationResult<Availability, Error, Availability> {
   return useSettingChange('availability', saveAvailability);
+}
+
+export function useCatalogue(): ServerData<ServiceItem[]> {
+  return useServerData(['catalogue'], fetchCatalogue);
 }

@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { Button, Notice, Sheet, showToast } from '@/src/components/shared';
+import { useNurseId } from '@/src/context/NurseContext';
+import { AppText } from '@/src/design-system';
+import { describeFailure } from '@/src/i18n/failures';
+import { words } from '@/src/i18n/words';
+import { signOutOfPhone } from '@/src/services/account';
+import { countUnsent } from '@/src/services/outbox/phoneOutbox';
+
+const wording = words.account.signOut;
+const onError = (error: unknown): void => showToast(describeFailure(error), { tone: 'danger' });
+
+export function SignOutButton(): ReactElement {
+  const nurseId = useNurseId();
+  const { data: unsent, mutate: ask, reset: stay } = useMutation({ mutationFn: () => countUnsent(nurseId), onError });
+  const leaving = useMutation({ mutationFn: signOutOfPhone, onError });
+  return (
+    <>
+      <Button variant="secondary" icon="sign-out" label={wording.action} onPress={() => ask()} />
+      {unsent && (
+        <Sheet title={wording.title} onClose={stay}>
+          {unsent.items > 0 && <Notice tone="warning" text={wording.unsent(unsent.items)} />}
+          {unsent.visitUnderWay && <Notice tone="warning" text={wording.underWay} />}
+          <AppText>{unsent.items > 0 || unsent.visitUnderWay ? wording.kept : wording.help}</AppText>
+          <Button variant="secondary" label={wording.stay} onPress={stay} />
+          <Button variant="danger" label={wording.action} busy={leaving.isPending} onPress={() => leaving.mutate()} />
+        </Sheet>
+      )}
+    </>
+  );
+}
