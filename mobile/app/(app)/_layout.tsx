@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { ConversationWatch } from '@/src/components/chat/ConversationWatch';
+import { MatchWatch } from '@/src/components/orders/MatchWatch';
 import { NurseIdContext } from '@/src/context/NurseContext';
 import { useObserved } from '@/src/hooks/useObserved';
 import { refetchAfresh } from '@/src/services/queryClient';
@@ -16,6 +17,7 @@ export default function SignedInArea(): ReactElement | null {
     account && (
       <NurseIdContext key={account.nurseId} value={account.nurseId}>
         <ConversationWatch />
+        <MatchWatch />
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
         </Stack>

@@ -1,0 +1,35 @@
+import { formatYuan, type Clash, type Offer } from '@home-nursing/domain';
+
+import { formatDay, formatDayAndTime, formatTimeSpan } from '@/src/i18n/dates';
+import { words } from '@/src/i18n/words';
+import type { MatchNotice } from '@/src/services/push/notifier';
+
+const { common, hall } = words;
+const joined = (parts: (string | null)[]): string => parts.filter(Boolean).join(' · ');
+
+export function describeTime({ requestedAt, durationMin }: Pick<Offer, 'requestedAt' | 'durationMin'>): string {
+  return `${formatDay(requestedAt)} ${formatTimeSpan(requestedAt, durationMin)}`;
+}
+
+/** Whole kilometres, since the distance is to a rounded address. */
+export function describePlace({ kind, district, distanceKm, distanceFrom }: Offer): string {
+  if (kind !== 'visit') return common.orderKind[kind];
+  const km = Math.max(1, Math.round(distanceKm ?? 0));
+  return joined([district, distanceFrom && hall.distance[distanceFrom](km)]);
+}
+
+export function describeClash(clash: Clash): string {
+  return hall.overlap(clash.itemName, describeTime(clash));
+}
+
+export function noticeOf(offers: Offer[]): MatchNotice {
+  const title = hall.notice.title(offers.length);
+  const [first] = offers;
+  if (!first || offers.length > 1) return { title, body: joined([...new Set(offers.map(({ itemName }) => itemName))]) };
+  const { id, itemName, requestedAt, district, feeCents } = first;
+  return {
+    title,
+    body: joined([itemName, formatDayAndTime(requestedAt), district, formatYuan(feeCents)]),
+    orderId: id,
+  };
+}

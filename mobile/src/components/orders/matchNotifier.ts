@@ -1,0 +1,1 @@
+export { systemNotifier as matchNotifier } from '@/src/services/push/systemNotifier';

@@ -1,0 +1,15 @@
+import type { Unsubscribe } from '@/src/utils/observable';
+
+/** It may show on a locked screen, so it holds nothing of a patient. */
+export interface MatchNotice {
+  title: string;
+  body: string;
+  /** Absent when the notice stands for several orders. */
+  orderId?: string;
+}
+
+/** Whatever puts a notice in front of her. */
+export interface Notifier {
+  start: (onOpen: (orderId?: string) => void) => Promise<Unsubscribe>;
+  show: (notice: MatchNotice) => Promise<void>;
+}
