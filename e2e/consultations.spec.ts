@@ -42,7 +42,7 @@ test('Text consultation', async ({ backend, openApp }) => {
   await choosePicture(patient, 'Photo');
   await expect(page.getByText('A little red.')).toBeVisible();
   await expect(page.getByText('A little red.')).not.toContainText('1234');
-  await expect(page.getByRole('button', { name: 'Picture in the chat' })).toHaveCount(2);
+  await expect(page.getByRole('img', { name: 'Picture in the chat' })).toHaveCount(2);
 
   await button(page, 'Back').click();
   await button(page, 'Close consultation').click();
@@ -59,7 +59,7 @@ test('Text consultation', async ({ backend, openApp }) => {
   for (const text of ['Mild redness. Keep it dry.', 'How does the wound look today?', 'A little red.']) {
     await expect(page.getByText(text).filter({ visible: true })).toBeVisible();
   }
-  await expect(page.getByRole('button', { name: 'Picture in the chat' })).toHaveCount(2);
+  await expect(page.getByRole('img', { name: 'Picture in the chat' })).toHaveCount(2);
 });
 
 test('a message shows once when the socket drops just after it is sent', async ({ backend, openApp }) => {

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, type ImageStyle, type StyleProp } from 'react-native';
+import { Image, StyleSheet, View, type ImageStyle, type StyleProp } from 'react-native';
 
 import { colors, Icon, radii, sizes } from '@/src/design-system';
 import { words } from '@/src/i18n/words';
@@ -31,15 +31,17 @@ export function ProtectedImage({ path, label, resizeMode, style }: ProtectedImag
       <Icon name="refresh" />
     </Tappable>
   ) : (
-    <Image
-      accessible
-      accessibilityIgnoresInvertColors
-      role="img"
-      aria-label={label}
-      source={data ? { uri: data } : undefined}
-      resizeMode={resizeMode}
-      style={[styles.image, style]}
-    />
+    <View accessible role="img" aria-label={label} style={[styles.image, style]}>
+      {data && (
+        <Image
+          aria-hidden
+          accessibilityIgnoresInvertColors
+          source={{ uri: data }}
+          resizeMode={resizeMode}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
   );
 }
 
@@ -48,6 +50,7 @@ const styles = StyleSheet.create({
     width: sizes.figure,
     height: sizes.figure,
     maxWidth: '100%',
+    overflow: 'hidden',
     borderRadius: radii.lg,
     backgroundColor: colors.hairline,
   },
