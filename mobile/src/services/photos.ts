@@ -45,3 +45,9 @@ export async function compressPhoto({ uri, fileSize = 0 }: PickedPhoto): Promise
   new Set([context, upright, fitted]).forEach((native) => native.release());
   return saved.uri;
 }
+
+/** Android may close the app while its camera is open, and hands over the picture at the next start. */
+export async function recoverPhotos(): Promise<PickedPhoto[]> {
+  const pending = await ImagePicker.getPendingResultAsync();
+  return pending && 'assets' in pending ? (pending.assets ?? []) : [];
+}

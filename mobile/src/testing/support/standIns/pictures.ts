@@ -33,6 +33,7 @@ async function pick() {
 
 export const imagePickerModule = {
   requestCameraPermissionsAsync: async () => ({ granted: camera.permitted }),
+  getPendingResultAsync: jest.fn(async () => null),
   launchCameraAsync: jest.fn(pick),
   launchImageLibraryAsync: jest.fn(pick),
 };
