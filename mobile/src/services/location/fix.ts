@@ -27,3 +27,11 @@ export interface Sensor {
   /** Resolves to the function that stops the watch. */
   watch: (onFix: (fix: Fix) => void) => Promise<() => void>;
 }
+
+/** Logs the route. Starting it twice, or stopping it when it isn't running, does nothing. */
+export interface Tracker {
+  start: () => Promise<void>;
+  stop: () => Promise<void>;
+  /** Asks to go on logging while the app is out of sight. */
+  askForBackground: () => Promise<void>;
+}

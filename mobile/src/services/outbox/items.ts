@@ -89,7 +89,7 @@ export function eventOf(item: VisitItem): VisitEvent {
   return item.type === 'photo' || item.type === 'signature' ? { type: item.type, attachmentId: item.id } : item;
 }
 
-export function planOf({ order }: KeptRecord): VisitPlan {
+export function planOf({ order }: Pick<KeptRecord, 'order'>): VisitPlan {
   if (order.lat === null || order.lng === null) throw new Error('A visit has no position for its address.');
   return { address: { lat: order.lat, lng: order.lng }, checklist: order.checklist };
 }

@@ -1,0 +1,33 @@
+import { metresBetween } from '@home-nursing/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/src/components/shared';
+import { AppText, colors, radii } from '@/src/design-system';
+import { useObserved } from '@/src/hooks/useObserved';
+import { words } from '@/src/i18n/words';
+import { latestFix } from '@/src/services/location/position';
+import { planOf } from '@/src/services/outbox/items';
+import type { VisitView } from '@/src/services/outbox/visitView';
+import { testIds } from '@/src/testing/testIds';
+
+import { RouteCanvas } from './map/RouteCanvas';
+
+const { map, distance } = words.visit;
+
+export function RouteCard({ visit }: { visit: VisitView }): ReactElement {
+  const here = useObserved(latestFix);
+  const { address } = planOf(visit);
+  return (
+    <Card icon="map-marker" label={map.title}>
+      <AppText variant="strong">{here ? map.left(distance(metresBetween(here, address))) : map.noPosition}</AppText>
+      <View accessible role="img" aria-label={map.label} testID={testIds.routeMap} style={styles.frame}>
+        <RouteCanvas address={address} route={visit.route} here={here} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radii.md, overflow: 'hidden', backgroundColor: colors.sunken },
+});

@@ -1,0 +1,1 @@
+export { RouteSketch as RouteCanvas } from './RouteSketch';

@@ -1,0 +1,51 @@
+import { useRef, useState } from 'react';
+
+import { useNurseId } from '@/src/context/NurseContext';
+import { describeFailure } from '@/src/i18n/failures';
+import { words } from '@/src/i18n/words';
+import { recordOnVisit } from '@/src/services/outbox/phoneOutbox';
+import type { VisitEntry } from '@/src/services/outbox/recorder';
+import { buzz } from '@/src/utils/haptics';
+
+export interface Recorder {
+  isBusy: boolean;
+  /** Why the last try saved nothing. */
+  problem: string | null;
+  /** Runs one action at a time, and drops a tap that comes meanwhile. */
+  attempt: (action: () => Promise<unknown>, describe?: (error: unknown) => string) => void;
+  /** For use inside `attempt`. Rejects unless the entry is on the phone. */
+  record: (entry: VisitEntry) => Promise<void>;
+}
+
+class EntryRefused extends Error {}
+
+export function useRecorder(orderId: string): Recorder {
+  const nurseId = useNurseId();
+  const running = useRef(false);
+  const [isBusy, setBusy] = useState(false);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  return {
+    isBusy,
+    problem,
+    attempt: (action, describe = describeFailure) => {
+      if (running.current) return;
+      running.current = true;
+      setBusy(true);
+      setProblem(null);
+      void action()
+        .catch((error: unknown) => {
+          buzz('error');
+          setProblem(error instanceof EntryRefused ? words.visit.movedOn : describe(error));
+        })
+        .finally(() => {
+          running.current = false;
+          setBusy(false);
+        });
+    },
+    record: async (entry) => {
+      if (!(await recordOnVisit(nurseId, orderId, entry)).ok) throw new EntryRefused();
+      buzz('success');
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import { trackVisits } from './tracking';
+
+trackVisits();
