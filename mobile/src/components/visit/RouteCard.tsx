@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/src/components/shared';
-import { AppText, colors, radii } from '@/src/design-system';
+import { AppText, colors, Icon, Inline, radii, type Tone } from '@/src/design-system';
 import { useObserved } from '@/src/hooks/useObserved';
 import { words } from '@/src/i18n/words';
 import { latestFix } from '@/src/services/location/position';
@@ -15,6 +15,17 @@ import { RouteCanvas } from './map/RouteCanvas';
 
 const { map, distance } = words.visit;
 
+function MapKey({ tone, label }: { tone: Tone; label: string }): ReactElement {
+  return (
+    <Inline gap="xs" style={styles.key}>
+      <Icon name={tone === 'success' ? 'dot-circle-o' : 'circle'} size="iconSmall" tone={tone} />
+      <AppText variant="caption" color="secondary">
+        {label}
+      </AppText>
+    </Inline>
+  );
+}
+
 export function RouteCard({ visit }: { visit: VisitView }): ReactElement {
   const here = useObserved(latestFix);
   const { address } = planOf(visit);
@@ -24,10 +35,15 @@ export function RouteCard({ visit }: { visit: VisitView }): ReactElement {
       <View accessible role="img" aria-label={map.label} testID={testIds.routeMap} style={styles.frame}>
         <RouteCanvas address={address} route={visit.route} here={here} />
       </View>
+      <Inline wrap>
+        <MapKey tone="primary" label={map.you} />
+        <MapKey tone="success" label={map.address} />
+      </Inline>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  key: { maxWidth: '100%' },
   frame: { borderRadius: radii.md, overflow: 'hidden', backgroundColor: colors.sunken },
 });

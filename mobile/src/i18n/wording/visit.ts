@@ -98,6 +98,8 @@ export const visit = inBothLanguages(
       label: 'Your route, and the 300 m circle around the address',
       left: (distance: string) => `${distance} to the address`,
       noPosition: 'No position yet',
+      you: 'You and your route',
+      address: 'Address, 300 m around',
     },
     timeline: {
       title: 'Timeline',
@@ -220,6 +222,8 @@ export const visit = inBothLanguages(
       label: '您的路线，以及地址周围 300 米的范围',
       left: (distance) => `距离地址 ${distance}`,
       noPosition: '暂无位置',
+      you: '您的位置和路线',
+      address: '地址及周围 300 米',
     },
     timeline: {
       title: '时间线',
