@@ -1,20 +1,27 @@
-import type { ServiceRecord } from '@home-nursing/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { MessageBubble } from '@/src/components/chat/MessageBubble';
-import { ScreenFrame } from '@/src/components/shared';
-import { AppText } from '@/src/design-system';
-import { useServerData } from '@/src/hooks/useServerData';
-import { api } from '@/src/services/api';
+import type { ReactElement } from 'react';
 
-export default function Scratch() {
+import { RecordedContact } from '@/src/components/records/RecordedContact';
+import { RecordedVisit } from '@/src/components/records/RecordedVisit';
+import { RecordFacts } from '@/src/components/records/RecordFacts';
+import { LoadStatus, ScreenFrame } from '@/src/components/shared';
+import { useServiceRecord } from '@/src/hooks/useRecords';
+import { words } from '@/src/i18n/words';
+
+export default function ServiceRecordScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data } = useServerData(['record', id], () => api.get<ServiceRecord>(`/records/${id}`));
+  const lookup = useServiceRecord(id);
+  const record = lookup.data;
   return (
-    <ScreenFrame back title="Record">
-      <AppText>{data?.consultation?.summary}</AppText>
-      {data?.messages.map((m) => (
-        <MessageBubble key={m.id} message={m} />
-      ))}
+    <ScreenFrame back title={words.records.detail.title}>
+      <LoadStatus of={lookup} />
+      {record && (
+        <>
+          <RecordFacts record={record} />
+          {record.order.kind === 'visit' && <RecordedVisit record={record} />}
+          <RecordedContact record={record} />
+        </>
+      )}
     </ScreenFrame>
   );
 }

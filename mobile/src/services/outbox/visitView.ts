@@ -72,7 +72,7 @@ function syncStateOf({ item, synced, refusal }: Queued, uploading: ReadonlySet<s
   return { status: uploading.has(item.id) ? 'uploading' : 'unsynced', refusal: null };
 }
 
-function recordedTimeline({ order, steps, attachments, incidents }: KeptRecord): TimelineItem[] {
+export function recordedTimeline({ order, steps, attachments, incidents }: KeptRecord): TimelineItem[] {
   const items = [...steps, ...attachments, ...incidents]
     .sort((one, other) => one.sequence - other.sequence)
     .flatMap((entry): TimelineItem[] => {

@@ -1,0 +1,23 @@
+import { formatYuan, type EarningsPage } from '@home-nursing/domain';
+import type { ReactElement } from 'react';
+
+import { Card, FactRow } from '@/src/components/shared';
+import { AppText } from '@/src/design-system';
+import { words } from '@/src/i18n/words';
+import { testIds } from '@/src/testing/testIds';
+
+const wording = words.records.earnings;
+
+export function TotalCard({ sums: { totalCents, monthCents } }: { sums: EarningsPage }): ReactElement {
+  return (
+    <Card edge icon="money" tone="success" label={wording.total}>
+      <AppText variant="display" color="money" testID={testIds.earningsTotal}>
+        {formatYuan(totalCents)}
+      </AppText>
+      <AppText variant="caption" color="secondary">
+        {wording.totalHelp}
+      </AppText>
+      <FactRow label={wording.thisMonth} value={formatYuan(monthCents)} />
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import type { CallLog, ServiceRecord } from '@home-nursing/domain';
+import type { ReactElement } from 'react';
+
+import { MessageBubble } from '@/src/components/chat/MessageBubble';
+import { Card, FactRow } from '@/src/components/shared';
+import { formatDayAndTime } from '@/src/i18n/dates';
+import { words } from '@/src/i18n/words';
+
+const wording = words.records.detail;
+
+function describeCall({ channel, connectedAt }: CallLog): string {
+  if (channel === 'masked_number') return wording.call.masked;
+  return connectedAt ? wording.call.connected : wording.call.unconnected;
+}
+
+export function RecordedContact({ record: { calls, messages } }: { record: ServiceRecord }): ReactElement {
+  return (
+    <>
+      {calls.length > 0 && (
+        <Card icon="phone" label={wording.calls}>
+          {calls.map((call) => (
+            <FactRow key={call.id} label={formatDayAndTime(call.startedAt)} value={describeCall(call)} />
+          ))}
+        </Card>
+      )}
+      {messages.length > 0 && (
+        <Card icon="comments" label={wording.messages}>
+          {messages.map((message) => (
+            <MessageBubble key={message.id} message={message} />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ServiceRecord } from '@home-nursing/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AnswerList } from '@/src/components/care/AnswerList';
+import { Card, FactRow, ProtectedImage } from '@/src/components/shared';
+import { VisitTimeline } from '@/src/components/visit/VisitTimeline';
+import { colors } from '@/src/design-system';
+import { words } from '@/src/i18n/words';
+import { recordedTimeline } from '@/src/services/outbox/visitView';
+
+const wording = words.records.detail;
+
+export function RecordedVisit({ record }: { record: ServiceRecord }): ReactElement {
+  const { order, steps, attachments } = record;
+  const completion = steps.find((step) => step.step === 'complete')?.payload;
+  const signatureId = completion ? completion.signatureId : order.progress.signatureIds.at(-1);
+  const signature = attachments.find(({ id }) => id === signatureId);
+  const signer = completion?.signer;
+  const photos = attachments.filter(({ kind }) => kind === 'photo');
+  return (
+    <>
+      <VisitTimeline acceptedAt={order.acceptedAt} items={recordedTimeline(record)} />
+      <Card icon="heartbeat" tone="service" label={wording.checklist}>
+        <AnswerList fields={order.checklist} answers={order.progress.answers} />
+      </Card>
+      {photos.length > 0 && (
+        <Card icon="camera" label={wording.photos}>
+          {photos.map(({ id, remoteUrl, width, height }, index) => (
+            <ProtectedImage
+              key={id}
+              path={remoteUrl}
+              label={wording.photo(index + 1)}
+              style={[styles.whole, { aspectRatio: width / height }]}
+            />
+          ))}
+        </Card>
+      )}
+      {signature && (
+        <Card icon="pencil" label={wording.signature}>
+          <ProtectedImage
+            path={signature.remoteUrl}
+            label={wording.signature}
+            resizeMode="contain"
+            style={styles.signature}
+          />
+          {signer && <FactRow label={wording.signedBy} value={`${signer.name} · ${signer.relationship}`} />}
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: { width: '100%', height: 'auto' },
+  signature: { width: '100%', backgroundColor: colors.card },
+});
