@@ -10,7 +10,7 @@ import { stretchesOf } from '@/src/services/location/route';
 import { RouteSketch, type RouteDrawing } from './RouteSketch';
 
 // Android's map crashes without a Google key, and most phones in China have no Google services.
-const HAS_MAP = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
+const HAS_MAP = Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasAndroidMapKey === true;
 const LEAST_SPAN_DEGREES = 0.01;
 const ROOM = 1.4;
 
