@@ -30,6 +30,8 @@ export function callerFor(serverUrl: string, token?: string): Caller {
     const response = await fetch(`${serverUrl}/api${path}`, {
       method,
       headers: {
+        // Jest blocks for long while it compiles, and would then reuse a socket that the server has closed.
+        connection: 'close',
         ...(token && { authorization: `Bearer ${token}` }),
         ...(isJson && { 'content-type': 'application/json' }),
       },

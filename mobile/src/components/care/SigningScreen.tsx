@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { Button, Card, Notice, ScreenFrame } from '@/src/components/shared';
 import { useNurseId } from '@/src/context/NurseContext';
@@ -27,12 +27,15 @@ export function SigningScreen({ visit: { order, progress, photos } }: { visit: V
   const [insist, setInsist] = useState(false);
   const [isBusy, setBusy] = useState(false);
   const [error, setError] = useState<string | null>(null);
-  const forgetError = useCallback(() => setError(null), []);
+  const [isErrorStale, setErrorStale] = useState(false);
+  const forgetError = useCallback(() => setErrorStale(true), []);
 
   function block(reason: string): void {
     buzz('error');
     setError(reason);
-    scroller.current?.scrollToEnd();
+    setErrorStale(false);
+    // After the notice has taken its room.
+    requestAnimationFrame(() => scroller.current?.scrollToEnd({ animated: false }));
   }
 
   async function complete(): Promise<void> {
@@ -55,7 +58,12 @@ export function SigningScreen({ visit: { order, progress, photos } }: { visit: V
 
   const footer = (
     <>
-      {error && <Notice tone="danger" text={error} />}
+      {error && (
+        // It keeps its room once answered, or the pad would move under the pen.
+        <View aria-hidden={isErrorStale} style={isErrorStale && styles.unseen}>
+          <Notice tone="danger" text={error} />
+        </View>
+      )}
       <Button large icon="check" label={care.complete} busy={isBusy} onPress={() => void complete()} />
     </>
   );
@@ -86,3 +94,5 @@ export function SigningScreen({ visit: { order, progress, photos } }: { visit: V
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ unseen: { opacity: 0 } });
