@@ -13,6 +13,8 @@ function projectFor(platform) {
     testMatch: ['<rootDir>/**/__tests__/**/*.test.tsx'],
     testEnvironment: `${SUPPORT}/environment.mjs`,
     setupFilesAfterEnv: [`${SUPPORT}/setup.ts`],
+    // The router's test helper turns fake timers on. A fake immediate that is later cleared for real hangs Node.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
     transform: { ...transform, [scripts]: [babelJest, { ...babelOptions, presets: ['babel-preset-expo'], plugins }] },
     // These two packages ship ES modules alone.
