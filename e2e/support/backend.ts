@@ -24,7 +24,7 @@ export interface NurseSetup extends Partial<Pick<Nurse, 'name' | 'verification' 
 const STEPS = ['accept', 'contact', 'depart', 'arrive', 'start', 'checklist', 'complete'] as const;
 type LastStep = (typeof STEPS)[number];
 
-export function callerFor(serverUrl: string, token?: string): Caller {
+export function callerFor(serverUrl: string, token?: string, headers: Record<string, string> = {}): Caller {
   return async (method, path, body) => {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(`${serverUrl}/api${path}`, {
@@ -32,6 +32,7 @@ export function callerFor(serverUrl: string, token?: string): Caller {
       headers: {
         // Jest blocks for long while it compiles, and would then reuse a socket that the server has closed.
         connection: 'close',
+        ...headers,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(isJson && { 'content-type': 'application/json' }),
       },

@@ -25,7 +25,7 @@ export interface ServerProcess {
 }
 
 export async function waitUntilHealthy(healthUrl: string, child: ChildProcess, output: () => string): Promise<void> {
-  while (!(await fetch(healthUrl).catch(() => undefined))?.ok) {
+  while (!(await fetch(healthUrl, { headers: { connection: 'close' } }).catch(() => undefined))?.ok) {
     if (child.exitCode !== null || child.signalCode) throw new Error(`The server did not start:\n${output()}`);
     await sleep(50);
   }

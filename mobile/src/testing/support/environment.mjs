@@ -10,10 +10,11 @@ const harness = tsImport('./serverHarness.mts', import.meta.url);
 export default class PhoneEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    const { Backend, startNetwork, startServerProcess } = await harness;
+    const { Backend, callerFor, startNetwork, startServerProcess } = await harness;
     this.server = await startServerProcess({ DATA_DIR: 'memory://' });
     this.network = await startNetwork(this.server.url);
-    const backend = new Backend(this.server);
+    // A kept connection would go stale while a test file compiles.
+    const backend = new Backend(this.server, (url, token) => callerFor(url, token, { connection: 'close' }));
     this.global.host = { backend, network: this.network, Sqlite, sharp, io, fetch, FormData, Blob };
   }
 

@@ -1,3 +1,3 @@
-export { Backend } from '../../../../e2e/support/backend';
+export { Backend, callerFor } from '../../../../e2e/support/backend';
 export { startNetwork } from '../../../../e2e/support/network';
 export { startServerProcess } from '../../../../e2e/support/serverProcess';

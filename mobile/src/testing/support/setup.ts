@@ -9,6 +9,7 @@ const mockModule = (name, standIn) => ({ __esModule: true, ...jest.requireActual
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-community/netinfo', () => require('./standIns/netInfo').netInfoModule);
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
