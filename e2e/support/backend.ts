@@ -30,8 +30,6 @@ export function callerFor(serverUrl: string, token?: string, headers: Record<str
     const response = await fetch(`${serverUrl}/api${path}`, {
       method,
       headers: {
-        // Jest blocks for long while it compiles, and would then reuse a socket that the server has closed.
-        connection: 'close',
         ...headers,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(isJson && { 'content-type': 'application/json' }),

@@ -34,6 +34,7 @@ jest.mock('expo-secure-store', () =>
 jest.mock('expo-sqlite', () => require('./standIns/sqlite').sqliteModule);
 jest.mock('expo-task-manager', () => require('./standIns/location').taskManagerModule);
 jest.mock('react-native-maps', () => require('./standIns/maps').mapsModule);
+jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => require('./standIns/drawing').svgViewModule);
 jest.mock('react-native-webrtc', () => require('./standIns/webrtc').webrtcModule);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('socket.io-client', () => require('./standIns/socket').socketModule);

@@ -1,0 +1,49 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { recordOnVisit } from '@/src/services/outbox/phoneOutbox';
+import { refreshVisit } from '@/src/services/outbox/uploads';
+import { beginSession, endSession } from '@/src/services/session';
+import { backend, DOOR, gps } from '@/src/testing/support';
+
+import { trackVisits } from '../tracking';
+
+const expectTracking = (isOn) => waitFor(() => expect(Boolean(gps.backgroundUpdates())).toBe(isOn));
+
+let stopFollowing;
+afterEach(() => stopFollowing());
+
+/** Starts the app on a phone that holds a visit which has come as far as `lastStep`. */
+async function startWith(lastStep) {
+  const nurse = await backend.readyNurse();
+  const { id } = await backend.orderAfter(lastStep, nurse);
+  await beginSession({ token: nurse.token, nurseId: nurse.id });
+  await refreshVisit(id);
+  stopFollowing = trackVisits();
+  return { nurse, id, record: (entry) => recordOnVisit(nurse.id, id, entry) };
+}
+
+test('the route is logged from Depart until she cancels', async () => {
+  const { nurse, id, record } = await startWith('contact');
+  await expectTracking(false);
+
+  await record({ type: 'step', step: 'depart', payload: {}, fix: null });
+  await expectTracking(true);
+  await gps.moveTo(DOOR);
+
+  await record({ type: 'cancel', reason: 'Nobody home' });
+  await expectTracking(false);
+  await waitFor(async () => expect(await nurse.call('GET', `/records/${id}`)).toMatchObject({ route: [DOOR] }));
+});
+
+const WAYS_OUT = {
+  "she can't finish": ({ record }) => record({ type: 'incident', kind: 'cannot_finish', note: 'Unsafe' }),
+  'the operator cancels': ({ id }) => backend.cancelOrder(id).then(() => refreshVisit(id)),
+  'she signs out': ({ nurse }) => endSession(nurse.token),
+};
+
+test.each(Object.entries(WAYS_OUT))('tracking resumes at start-up, and stops when %s', async (_way, leave) => {
+  const visit = await startWith('depart');
+  await expectTracking(true);
+  await leave(visit);
+  await expectTracking(false);
+});
