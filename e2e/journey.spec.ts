@@ -1,5 +1,4 @@
-import type { ServiceRecord } from '@home-nursing/domain';
-import gcoord from 'gcoord';
+import { convertPosition, type ServiceRecord } from '@home-nursing/domain';
 
 import { ANSWERS, DOOR, expect, PATIENT, test } from './support';
 import { addPhotos, drawSignature, fillChecklist, jpegFile, tapButton } from './support/visitActions';
@@ -12,7 +11,7 @@ test('an order goes from the hall to a pending earning, and Completion requires 
   const { page, moveTo } = await openApp({ nurse });
   await expect(page.getByText('No matching orders')).toBeVisible();
 
-  const [lng, lat] = gcoord.transform<[number, number]>([DOOR.lng, DOOR.lat], gcoord.WGS84, gcoord.GCJ02);
+  const { lat, lng } = convertPosition(DOOR, 'wgs84', 'gcj02');
   const { id } = await backend.placeOrder({ lat, lng, coordSystem: 'gcj02' });
   const readRecord = () => nurse.call<ServiceRecord>('GET', `/records/${id}`);
   await page.getByTestId(`order-${id}`).click();

@@ -12,7 +12,9 @@ const { chat } = words.conversations;
 
 /** A message that the server has, in a chat or in a record. */
 export function MessageBubble({ message: { sender, text, attachmentId, sentAt } }: { message: Message }): ReactElement {
-  const picture = attachmentId && <ProtectedImage path={`/api/attachments/${attachmentId}`} label={chat.picture} />;
+  const picture = attachmentId && (
+    <ProtectedImage resizeMode="contain" path={`/api/attachments/${attachmentId}`} label={chat.picture} />
+  );
   return (
     <ChatBubble own={sender === 'nurse'} text={text} picture={picture}>
       <AppText variant="caption" color="secondary">
