@@ -155,6 +155,16 @@ test('the list says when it fails or is offline, and tells of a new message', as
   const { page, network } = await openApp({ nurse, path: '/consultations' });
   const { page: patient } = await openApp({ path: patientUrl });
 
+  // Only a message that arrives live is announced, so her socket must have joined first.
+  await expect(page.getByText(PATIENT.patientName)).toBeVisible();
+  let hasJoined = false;
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => (hasJoined ||= String(payload).startsWith('40'))),
+  );
+  await page.reload();
+  await expect.poll(() => hasJoined).toBe(true);
+  await expect(page.getByText(PATIENT.patientName)).toBeVisible();
+
   await write(patient, 'Are you there?');
   await expect(page.getByText('New message from a patient')).toBeVisible();
   await expect(page.getByText('1 new message')).toBeVisible();
