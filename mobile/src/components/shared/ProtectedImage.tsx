@@ -13,34 +13,43 @@ interface ProtectedImageProps {
   label: string;
   resizeMode?: 'cover' | 'contain';
   style?: StyleProp<ImageStyle>;
+  onPress?: () => void;
 }
 
 /** A picture on the server, which needs her token. */
-export function ProtectedImage({ path, label, resizeMode, style }: ProtectedImageProps): ReactElement {
+export function ProtectedImage({ path, label, resizeMode, style, onPress }: ProtectedImageProps): ReactElement {
   const { data, isError, refetch } = useQuery({
     queryKey: ['image', path],
     queryFn: () => fetchImage(path),
     staleTime: 'static',
   });
-  return isError ? (
-    <Tappable
-      aria-label={words.common.imageFailed}
-      onPress={() => void refetch()}
-      style={[styles.image, styles.failed, style]}
-    >
-      <Icon name="refresh" />
+  if (isError) {
+    return (
+      <Tappable
+        aria-label={words.common.imageFailed}
+        onPress={() => void refetch()}
+        style={[styles.image, styles.failed, style]}
+      >
+        <Icon name="refresh" />
+      </Tappable>
+    );
+  }
+  const picture = data && (
+    <Image
+      aria-hidden
+      accessibilityIgnoresInvertColors
+      source={{ uri: data }}
+      resizeMode={resizeMode}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+  return onPress ? (
+    <Tappable aria-label={label} onPress={onPress} style={[styles.image, style]}>
+      {picture}
     </Tappable>
   ) : (
     <View accessible role="img" aria-label={label} style={[styles.image, style]}>
-      {data && (
-        <Image
-          aria-hidden
-          accessibilityIgnoresInvertColors
-          source={{ uri: data }}
-          resizeMode={resizeMode}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {picture}
     </View>
   );
 }
