@@ -5,7 +5,7 @@ const MIN_TARGET_PX = 48;
 const SMALL_PHONE = { width: 320, height: 568 };
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
-/** Runs in the page. Names each target that is too small and each text that is cut off. */
+/** Runs in the page. Names each target that is too small, each text that is cut off and each squeezed scroll area. */
 function findLayoutFaults(minTarget: number): string[] {
   const roles = ['button', 'link', 'tab', 'checkbox', 'radio', 'switch', 'slider', 'menuitem'];
   const targets = ['button', 'a[href]', 'input', 'select', 'textarea', ...roles.map((role) => `[role=${role}]`)].join();
@@ -51,6 +51,13 @@ function findLayoutFaults(minTarget: number): string[] {
     }
   }
 
+  for (const area of [...document.querySelectorAll('div')].filter(isShown)) {
+    const scrolls = /auto|scroll/.test(getComputedStyle(area).overflowY) && area.scrollHeight > area.clientHeight + 1;
+    if (scrolls && area.clientHeight < 2 * minTarget) {
+      faults.push(`the pinned parts leave only ${area.clientHeight} px to scroll "${nameOf(area)}" in`);
+    }
+  }
+
   if (document.documentElement.scrollWidth > innerWidth) faults.push('the page scrolls sideways');
   return faults;
 }
@@ -87,19 +94,22 @@ function expectSoundLayout(page: Page, condition: string): Promise<void> {
   return expectNone(page, () => page.evaluate(findLayoutFaults, MIN_TARGET_PX), `Layout ${condition}`);
 }
 
-/** The screen has no axe violation, no target under 48 px and no text cut off. */
-export async function expectAccessible(page: Page): Promise<void> {
-  await expectSoundLayout(page, 'at the normal size');
-  const findViolations = async () =>
-    (await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_AA).analyze()).violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)}\n${failureSummary}`),
-    );
-  await expectNone(page, findViolations, 'axe');
+async function findViolations(page: Page): Promise<string[]> {
+  // Loading axe takes longer than running it, so a page that has it gets an empty script.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .withTags(WCAG_AA)
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)}\n${failureSummary}`),
+  );
 }
 
-/** As `expectAccessible`, and the layout also holds at 200% text and on a phone 320 px wide. */
-export async function expectAccessibleAtAllSizes(page: Page): Promise<void> {
-  await expectAccessible(page);
+/** No target is under 48 px and no text is cut off: as it is, at 200% text, and on a phone 320 px wide. */
+export async function expectSoundLayoutAtAllSizes(page: Page): Promise<void> {
+  await expectSoundLayout(page, 'at the normal size');
 
   const restoreText = await page.evaluateHandle(scaleText, 2);
   await expectSoundLayout(page, 'at 200% text');
@@ -109,4 +119,16 @@ export async function expectAccessibleAtAllSizes(page: Page): Promise<void> {
   await page.setViewportSize(SMALL_PHONE);
   await expectSoundLayout(page, 'at 320 px wide');
   await page.setViewportSize(viewport);
+}
+
+/** The screen has no axe violation, no target under 48 px and no text cut off. */
+export async function expectAccessible(page: Page): Promise<void> {
+  await expectSoundLayout(page, 'at the normal size');
+  await expectNone(page, () => findViolations(page), 'axe');
+}
+
+/** Both of the above. For a screen's second language, the layout check alone is enough and far quicker. */
+export async function expectAccessibleAtAllSizes(page: Page): Promise<void> {
+  await expectSoundLayoutAtAllSizes(page);
+  await expectNone(page, () => findViolations(page), 'axe');
 }
