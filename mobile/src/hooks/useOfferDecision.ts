@@ -1,11 +1,21 @@
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { showToast } from '@/src/components/shared';
 import { useNurseId } from '@/src/context/NurseContext';
 import { describeFailure } from '@/src/i18n/failures';
 import { words } from '@/src/i18n/words';
-import { claimOffer, fetchStanding, passOffer, undoPass, type Standing } from '@/src/services/offers';
+import { online } from '@/src/services/connection';
+import {
+  claimOffer,
+  dropOffer,
+  fetchStanding,
+  passOffer,
+  undoPass,
+  updateViewpoint,
+  type Standing,
+} from '@/src/services/offers';
+import { failureKind } from '@/src/services/requestFailure';
 import { buzz } from '@/src/utils/haptics';
 
 import { useServerData, type ServerData } from './useServerData';
@@ -15,11 +25,18 @@ const { order: wording } = words.hall;
 type Choice = 'accept' | 'pass';
 type Outcome = Standing | { status: 'passed' };
 
+interface FailedChoice {
+  choice: Choice;
+  error: unknown;
+  /** The server seemed in reach when she tapped, so with no reply it may yet have carried the choice out. */
+  wasOnline: boolean;
+}
+
 export interface OfferDecision {
   detail: ServerData<Standing>;
   pending: Choice | null;
-  /** Why her last choice failed, or null. */
-  failure: unknown;
+  /** Her last choice, if it failed. */
+  failed: FailedChoice | null;
   accept: () => void;
   pass: () => void;
 }
@@ -31,6 +48,7 @@ function offerUndo(id: string): void {
 }
 
 function leave(id: string, outcome: Outcome): void {
+  dropOffer(id);
   if (outcome.status === 'hers') {
     buzz('success');
     return router.replace(outcome.kind === 'visit' ? `/visit/${id}` : `/consultation/${id}`);
@@ -48,7 +66,7 @@ export function useOfferDecision(id: string): OfferDecision {
   const nurseId = useNurseId();
   const detail = useServerData(['hall', 'order', id], () => fetchStanding(nurseId, id));
   const [pending, setPending] = useState<Choice | null>(null);
-  const [failure, setFailure] = useState<unknown>(null);
+  const [failed, setFailed] = useState<FailedChoice | null>(null);
   const [chosen, setChosen] = useState<Outcome>();
   // Taps can come faster than a render disables the button.
   const isDeciding = useRef(false);
@@ -63,23 +81,35 @@ export function useOfferDecision(id: string): OfferDecision {
     }, [id, outcome]),
   );
 
+  // A notification or a link can open this screen before the hall has asked where she is.
+  useEffect(() => void updateViewpoint(), []);
+  // Being out of reach is old news once the server answers.
+  useEffect(
+    () =>
+      online.subscribe((isOnline) => {
+        if (isOnline) setFailed((last) => (failureKind(last?.error) === 'unreachable' ? null : last));
+      }),
+    [],
+  );
+
   function decide(choice: Choice, send: () => Promise<Outcome>): void {
     if (isDeciding.current) return;
     isDeciding.current = true;
+    const wasOnline = online.get();
     setPending(choice);
-    setFailure(null);
+    setFailed(null);
     send().then(setChosen, (error: unknown) => {
       buzz('error');
       isDeciding.current = false;
       setPending(null);
-      setFailure(error);
+      setFailed({ choice, error, wasOnline });
     });
   }
 
   return {
     detail,
     pending,
-    failure,
+    failed,
     accept: () => decide('accept', () => claimOffer(nurseId, id)),
     pass: () => decide('pass', () => passOffer(id).then(() => ({ status: 'passed' }))),
   };

@@ -1,5 +1,5 @@
-import type { Offer } from '@home-nursing/domain';
-import type { ReactElement } from 'react';
+import { chinaClock, type Offer } from '@home-nursing/domain';
+import { useCallback, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { AcceptingSwitch } from '@/src/components/orders/AcceptingSwitch';
@@ -16,15 +16,14 @@ import { words } from '@/src/i18n/words';
 import { refreshHall } from '@/src/services/offers';
 import { testIds } from '@/src/testing/testIds';
 
-const NO_OFFERS: Offer[] = [];
-const renderOffer = ({ item }: { item: Offer }): ReactElement => <OfferCard offer={item} />;
-
 export default function OrderHallScreen(): ReactElement {
   const nurse = useNurse().data;
   const offers = useOffers();
-  const { shown, touchHandlers, onScroll } = useSteadyOffers(offers.data ?? NO_OFFERS);
+  const { shown, touchHandlers, scrollHandlers } = useSteadyOffers(offers);
   const pull = usePullToRefresh(refreshHall);
   useHallUpkeep();
+  const today = chinaClock(offers.savedAt ?? 0).date;
+  const renderOffer = useCallback(({ item }: { item: Offer }) => <OfferCard offer={item} today={today} />, [today]);
   return (
     <ScreenFrame
       scroll={false}
@@ -43,20 +42,20 @@ export default function OrderHallScreen(): ReactElement {
       <Column fill {...touchHandlers}>
         <FlatList
           {...pull}
+          {...scrollHandlers}
           testID={testIds.hallList}
-          data={shown}
+          data={shown.data}
           renderItem={renderOffer}
-          onScroll={onScroll}
           onEndReached={offers.loadMore}
           contentContainerStyle={screenBody}
           ListHeaderComponent={
             <Column>
+              <AcceptingSwitch />
               <VerificationNotice nurse={nurse} />
-              {nurse && <AcceptingSwitch nurse={nurse} />}
-              <LoadStatus of={offers} />
+              <LoadStatus of={shown} />
             </Column>
           }
-          ListEmptyComponent={offers.data && <EmptyHall nurse={nurse} />}
+          ListEmptyComponent={shown.data && <EmptyHall nurse={nurse} />}
         />
       </Column>
     </ScreenFrame>

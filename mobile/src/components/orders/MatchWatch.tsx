@@ -1,42 +1,50 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
+import type { Offer } from '@home-nursing/domain';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
-import { refreshHall } from '@/src/services/offers';
+import { keepHallLive } from '@/src/services/liveHall';
+import { myVisits, onCancelledByOperator } from '@/src/services/outbox/myVisits';
 import { createLocalPush } from '@/src/services/push/pushService';
-import { realtime } from '@/src/services/realtime';
+import { createObservable, type Observable, type Unsubscribe } from '@/src/utils/observable';
 
-import { noticeOf } from './describeOffer';
+import { cancellationNotice, matchNotice } from './describeOffer';
 import { matchNotifier } from './matchNotifier';
 
-const HALL_CHANGES = ['order:matched', 'order:unavailable', 'order:updated'] as const;
-/** Changes that come within this time share one fetch. */
-const GATHER_MS = 200;
-
-function openMatch(orderId?: string): void {
-  if (orderId) router.push(`/order/${orderId}`);
-  else router.navigate('/');
+function openNotice(orderId?: string): void {
+  if (!orderId) return router.dismissTo('/');
+  const isHers = myVisits.get()?.some(({ order }) => order.id === orderId);
+  router.push(isHers ? `/visit/${orderId}` : `/order/${orderId}`);
 }
 
-/** Keeps the hall live, and tells her of new matches on every screen. */
+function tellOfOrders(path: Observable<string>): Unsubscribe {
+  const push = createLocalPush(matchNotifier, openNotice);
+  const untold: Offer[] = [];
+  function tellMatches(): void {
+    // The patient holds the phone while signing, and must see nothing of other orders or fees.
+    if (untold.length > 0 && !path.get().endsWith('/sign')) push.showLocal(matchNotice(untold.splice(0)));
+  }
+  const subscriptions = [
+    push.register(),
+    push.onMatch((offers) => {
+      untold.push(...offers);
+      tellMatches();
+    }),
+    path.subscribe(tellMatches),
+    onCancelledByOperator((order) => {
+      const isInView = AppState.currentState === 'active' && path.get().startsWith(`/visit/${order.id}`);
+      if (!isInView) push.showLocal(cancellationNotice(order));
+    }),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
+/** Keeps the hall live, and tells her on every screen of new matches and of visits that the operator cancelled. */
 export function MatchWatch(): null {
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    function refreshSoon(): void {
-      timer ??= setTimeout(() => {
-        timer = undefined;
-        void refreshHall();
-      }, GATHER_MS);
-    }
-    const push = createLocalPush(matchNotifier, openMatch);
-    const subscriptions = [
-      push.register(),
-      push.onMatch((offers) => push.showLocal(noticeOf(offers))),
-      ...HALL_CHANGES.map((event) => realtime.on(event, refreshSoon)),
-    ];
-    return () => {
-      clearTimeout(timer);
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-    };
-  }, []);
+  const pathname = usePathname();
+  const [path] = useState(() => createObservable(pathname));
+  useEffect(() => path.set(pathname), [path, pathname]);
+  useEffect(() => tellOfOrders(path), [path]);
+  useEffect(() => keepHallLive(), []);
   return null;
 }

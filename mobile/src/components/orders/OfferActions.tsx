@@ -2,22 +2,22 @@ import type { Offer } from '@home-nursing/domain';
 import type { ReactElement } from 'react';
 
 import { Button, Notice } from '@/src/components/shared';
-import { Inline } from '@/src/design-system';
+import { AppText, Inline } from '@/src/design-system';
 import type { OfferDecision } from '@/src/hooks/useOfferDecision';
 import { describeFailure } from '@/src/i18n/failures';
 import { words } from '@/src/i18n/words';
-import { failureKind, refusalOf } from '@/src/services/requestFailure';
+import { failureKind, gotNoReply, refusalOf } from '@/src/services/requestFailure';
 
 import { describeClash } from './describeOffer';
 
 const { order: wording } = words.hall;
 
-function describeProblem({ failure, detail }: OfferDecision): string | null {
-  if (failureKind(failure) === 'timeout') return describeFailure(failure);
+function describeProblem({ failed, detail }: OfferDecision, offer: Offer): string | null {
+  if (failed?.choice === 'pass' || failureKind(failed?.error) === 'timeout') return describeFailure(failed?.error);
   if (detail.isOffline) return wording.offline;
-  const clash = refusalOf(failure)?.clash;
+  const clash = failed ? refusalOf(failed.error)?.clash : offer.clash;
   if (clash) return describeClash(clash);
-  return failure ? describeFailure(failure) : null;
+  return failed && describeFailure(failed.error);
 }
 
 interface OfferActionsProps {
@@ -27,12 +27,17 @@ interface OfferActionsProps {
 }
 
 export function OfferActions({ offer, decision, mayAccept }: OfferActionsProps): ReactElement {
-  const { accept, pass, pending, failure } = decision;
-  const problem = describeProblem(decision);
-  const warning = problem ?? (offer.clash && describeClash(offer.clash));
+  const { accept, pass, pending, failed } = decision;
+  const problem = describeProblem(decision, offer);
+  const claimError = failed?.choice === 'accept' ? failed.error : null;
   return (
     <>
-      {warning ? <Notice tone={failure ? 'danger' : 'warning'} text={warning} /> : null}
+      {problem ? <Notice tone={failed ? 'danger' : 'warning'} text={problem} /> : null}
+      {failed?.wasOnline && gotNoReply(claimError) && (
+        <AppText variant="caption" color="secondary">
+          {wording.unanswered}
+        </AppText>
+      )}
       <Inline wrap>
         <Button
           large
@@ -45,7 +50,7 @@ export function OfferActions({ offer, decision, mayAccept }: OfferActionsProps):
         <Button
           large
           fill
-          label={failureKind(failure) === 'timeout' ? words.common.retry : wording.accept}
+          label={failureKind(claimError) === 'timeout' ? words.common.retry : wording.accept}
           busy={pending === 'accept'}
           disabled={!mayAccept || pending === 'pass'}
           onPress={accept}

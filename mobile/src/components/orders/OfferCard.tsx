@@ -3,23 +3,21 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
 import { Badge, Card } from '@/src/components/shared';
-import { Inline } from '@/src/design-system';
 import { words } from '@/src/i18n/words';
 import { testIds } from '@/src/testing/testIds';
 
-import { IconLine, StateMark, TitleAndFee } from './cardParts';
-import { describePlace, describeTime } from './describeOffer';
+import { IconLine, StateMark, TimeAndFee, TitleAndMark } from './cardParts';
+import { describePlace, describeTime, PLACE_ICONS } from './describeOffer';
 
-export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer }): ReactElement {
+/** `today` changes at midnight, when "Tomorrow" on an unchanged offer must become "Today". */
+export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer; today: string }): ReactElement {
   return (
     <Card testID={testIds.orderCard(offer.id)} onPress={() => router.push(`/order/${offer.id}`)}>
-      <TitleAndFee title={offer.itemName} feeCents={offer.feeCents} />
-      <IconLine icon="clock-o" text={describeTime(offer)} />
-      <IconLine icon={offer.kind === 'visit' ? 'map-marker' : 'comments-o'} text={describePlace(offer)} />
-      <Inline wrap gap="sm">
-        <StateMark state={offer.state} />
-        {offer.clash && <Badge tone="warning" label={words.hall.clashMark} />}
-      </Inline>
+      <TitleAndMark title={offer.itemName}>
+        {offer.clash ? <Badge tone="warning" label={words.hall.clashMark} /> : <StateMark state={offer.state} />}
+      </TitleAndMark>
+      <IconLine icon={PLACE_ICONS[offer.kind]} text={describePlace(offer)} />
+      <TimeAndFee time={describeTime(offer)} feeCents={offer.feeCents} />
     </Card>
   );
 });

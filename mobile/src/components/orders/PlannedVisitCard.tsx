@@ -2,23 +2,23 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/src/components/shared';
-import { Inline } from '@/src/design-system';
 import { formatTimeSpan } from '@/src/i18n/dates';
+import { words } from '@/src/i18n/words';
 import type { VisitView } from '@/src/services/outbox/visitView';
 
-import { IconLine, StateMark, TitleAndFee } from './cardParts';
+import { IconLine, StateMark, TimeAndFee, TitleAndMark } from './cardParts';
 
 export function PlannedVisitCard({ visit }: { visit: VisitView }): ReactElement {
-  const { order, progress, underWay, cancelledByOperator } = visit;
+  const { order, progress, underWay, finished, cancelledByOperator } = visit;
   return (
     <Card edge={underWay} tone="warning" onPress={() => router.push(`/visit/${order.id}`)}>
-      <TitleAndFee title={order.itemName} feeCents={order.feeCents} />
-      <IconLine icon="clock-o" text={formatTimeSpan(order.requestedAt, order.durationMin)} />
+      <TitleAndMark title={order.itemName}>
+        <StateMark state={cancelledByOperator ? 'cancelled' : progress.state} />
+      </TitleAndMark>
       <IconLine icon="user" text={order.patientName} />
       <IconLine icon="map-marker" text={order.address} />
-      <Inline>
-        <StateMark state={cancelledByOperator ? 'cancelled' : progress.state} />
-      </Inline>
+      {progress.cannotFinish && !finished && <IconLine icon="exclamation-circle" text={words.hall.visits.givenUp} />}
+      <TimeAndFee time={formatTimeSpan(order.requestedAt, order.durationMin)} feeCents={order.feeCents} />
     </Card>
   );
 }

@@ -1,14 +1,30 @@
 import { formatYuan, type OrderState } from '@home-nursing/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge, STATE_TONES } from '@/src/components/shared';
-import { AppText, Icon, Inline, type IconName } from '@/src/design-system';
+import { AppText, Icon, Inline, sizes, type IconName } from '@/src/design-system';
 import { words } from '@/src/i18n/words';
 
-export function TitleAndFee({ title, feeCents }: { title: string; feeCents: number }): ReactElement {
+/** A list card's first line. */
+export function TitleAndMark({ title, children }: { title: string; children: ReactElement }): ReactElement {
   return (
-    <Inline wrap gap="sm" align="flex-start" justify="space-between">
-      <AppText variant="heading">{title}</AppText>
+    <Inline wrap gap="sm" align="flex-start">
+      <AppText variant="heading" style={styles.lead}>
+        {title}
+      </AppText>
+      {children}
+    </Inline>
+  );
+}
+
+/** A list card's last line. */
+export function TimeAndFee({ time, feeCents }: { time: string; feeCents: number }): ReactElement {
+  return (
+    <Inline wrap gap="sm">
+      <AppText variant="strong" style={styles.lead}>
+        {time}
+      </AppText>
       <AppText variant="heading" color="money">
         {formatYuan(feeCents)}
       </AppText>
@@ -19,7 +35,9 @@ export function TitleAndFee({ title, feeCents }: { title: string; feeCents: numb
 export function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
     <Inline gap="sm">
-      <Icon name={icon} size="iconSmall" />
+      <Inline justify="center" style={styles.icon}>
+        <Icon name={icon} size="iconSmall" />
+      </Inline>
       <AppText fill color="secondary">
         {text}
       </AppText>
@@ -30,3 +48,8 @@ export function IconLine({ icon, text }: { icon: IconName; text: string }): Reac
 export function StateMark({ state }: { state: OrderState }): ReactElement {
   return <Badge tone={STATE_TONES[state]} label={words.common.orderState[state]} />;
 }
+
+const styles = StyleSheet.create({
+  lead: { flexGrow: 1, flexBasis: sizes.textColumn },
+  icon: { minWidth: sizes.iconSmall },
+});

@@ -1,11 +1,18 @@
-import { formatYuan, type Clash, type Offer } from '@home-nursing/domain';
+import { formatYuan, type Clash, type Offer, type Order } from '@home-nursing/domain';
 
+import type { IconName } from '@/src/design-system';
 import { formatDay, formatDayAndTime, formatTimeSpan } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
-import type { MatchNotice } from '@/src/services/push/notifier';
+import type { OrderNotice } from '@/src/services/push/notifier';
 
-const { common, hall } = words;
+const { hall } = words;
 const joined = (parts: (string | null)[]): string => parts.filter(Boolean).join(' · ');
+
+export const PLACE_ICONS: Record<Offer['kind'], IconName> = {
+  visit: 'map-marker',
+  consult_text: 'comments',
+  consult_phone: 'phone',
+};
 
 export function describeTime({ requestedAt, durationMin }: Pick<Offer, 'requestedAt' | 'durationMin'>): string {
   return `${formatDay(requestedAt)} ${formatTimeSpan(requestedAt, durationMin)}`;
@@ -13,7 +20,7 @@ export function describeTime({ requestedAt, durationMin }: Pick<Offer, 'requeste
 
 /** Whole kilometres, since the distance is to a rounded address. */
 export function describePlace({ kind, district, distanceKm, distanceFrom }: Offer): string {
-  if (kind !== 'visit') return common.orderKind[kind];
+  if (kind !== 'visit') return hall.remote[kind];
   const km = Math.max(1, Math.round(distanceKm ?? 0));
   return joined([district, distanceFrom && hall.distance[distanceFrom](km)]);
 }
@@ -22,7 +29,7 @@ export function describeClash(clash: Clash): string {
   return hall.overlap(clash.itemName, describeTime(clash));
 }
 
-export function noticeOf(offers: Offer[]): MatchNotice {
+export function matchNotice(offers: Offer[]): OrderNotice {
   const title = hall.notice.title(offers.length);
   const [first] = offers;
   if (!first || offers.length > 1) return { title, body: joined([...new Set(offers.map(({ itemName }) => itemName))]) };
@@ -32,4 +39,9 @@ export function noticeOf(offers: Offer[]): MatchNotice {
     body: joined([itemName, formatDayAndTime(requestedAt), district, formatYuan(feeCents)]),
     orderId: id,
   };
+}
+
+export function cancellationNotice({ id, itemName, requestedAt }: Order): OrderNotice {
+  const body = joined([itemName, formatDayAndTime(requestedAt)]);
+  return { title: hall.notice.cancelled, body, orderId: id, isCancellation: true };
 }

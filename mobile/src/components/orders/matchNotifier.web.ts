@@ -12,8 +12,8 @@ export const matchNotifier: Notifier = {
       if (open === onOpen) open = undefined;
     };
   },
-  async show({ title, body, orderId }) {
+  async show({ title, body, orderId, isCancellation }) {
     const action = { label: words.hall.notice.view, onPress: () => open?.(orderId) };
-    showToast(`${title} · ${body}`, { tone: 'offer', action });
+    showToast(`${title} · ${body}`, { tone: isCancellation ? 'danger' : 'offer', action });
   },
 };

@@ -1,6 +1,8 @@
+import type { Order } from '@home-nursing/domain';
+
 import { online } from '@/src/services/connection';
 import { session } from '@/src/services/session';
-import { createObservable, type Observable } from '@/src/utils/observable';
+import { createObservable, type Observable, type Unsubscribe } from '@/src/utils/observable';
 
 import type { StoredVisit } from './items';
 import type { Outbox } from './outbox';
@@ -13,6 +15,16 @@ const current = createObservable<readonly VisitView[] | null>(null);
  * Null until `phoneOutbox()` has read the store, and empty while nobody is signed in.
  */
 export const myVisits: Observable<readonly VisitView[] | null> = current;
+
+/** Hears when a visit that she still counted on turns out to be cancelled. */
+export function onCancelledByOperator(listener: (order: Order) => void): Unsubscribe {
+  let before = current.get();
+  return current.subscribe((visits) => {
+    const wasOn = new Set(before?.filter((visit) => !visit.cancelledByOperator).map(({ order }) => order.id));
+    before = visits;
+    visits?.forEach(({ order, cancelledByOperator }) => cancelledByOperator && wasOn.has(order.id) && listener(order));
+  });
+}
 
 export function followVisits({ visits, uploading }: Outbox): void {
   // A visit keeps its view until it changes, so that another visit's upload doesn't redraw its screen.

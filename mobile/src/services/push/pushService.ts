@@ -1,12 +1,14 @@
 import type { Offer } from '@home-nursing/domain';
+import { AppState } from 'react-native';
 
 import { logError } from '@/src/logging/log';
 import { onCatchUp } from '@/src/services/connection';
+import { probeServer } from '@/src/services/connectionWatch';
 import { fetchOffers } from '@/src/services/offers';
 import { realtime } from '@/src/services/realtime';
 import { createObservable, type Unsubscribe } from '@/src/utils/observable';
 
-import type { MatchNotice, Notifier } from './notifier';
+import type { OrderNotice, Notifier } from './notifier';
 
 const BURST_MS = 400;
 
@@ -15,7 +17,7 @@ export interface PushService {
   register: () => Unsubscribe;
   /** Tells of each match once. Those that arrive together come in one call. */
   onMatch: (handler: (offers: Offer[]) => void) => Unsubscribe;
-  showLocal: (notice: MatchNotice) => void;
+  showLocal: (notice: OrderNotice) => void;
 }
 
 async function fetchAllOffers(cursor?: string): Promise<Offer[]> {
@@ -23,18 +25,23 @@ async function fetchAllOffers(cursor?: string): Promise<Offer[]> {
   return nextCursor ? [...items, ...(await fetchAllOffers(nextCursor))] : items;
 }
 
+/** Android stops timers while the app is in the background, so there a round trip to the server is the wait. */
+function waitOutBurst(): Promise<void> {
+  if (AppState.currentState === 'background') return probeServer();
+  return new Promise((resolve) => setTimeout(resolve, BURST_MS));
+}
+
 /** Push without a vendor: the socket's matches become notices on this phone. Make one for each sign-in. */
 export function createLocalPush(notifier: Notifier, onOpen: (orderId?: string) => void): PushService {
   const matches = createObservable<Offer[]>([]);
   const known = new Set<string>();
   const burst: Offer[] = [];
-  let timer: ReturnType<typeof setTimeout> | undefined;
   let hasSeenHall = false;
 
   function hear(offer: Offer): void {
     if (known.has(offer.id)) return;
     known.add(offer.id);
-    if (burst.push(offer) === 1) timer = setTimeout(() => matches.set(burst.splice(0)), BURST_MS);
+    if (burst.push(offer) === 1) void waitOutBurst().then(() => matches.set(burst.splice(0)));
   }
 
   /** What the hall held when she opened the app is no news. What it gained while the socket was down is. */
@@ -52,7 +59,6 @@ export function createLocalPush(notifier: Notifier, onOpen: (orderId?: string) =
       const subscriptions = [realtime.on('order:matched', hear), onCatchUp(() => void findMissed())];
       return () => {
         subscriptions.forEach((unsubscribe) => unsubscribe());
-        clearTimeout(timer);
         void started.then((stop) => stop?.());
       };
     },
