@@ -31,6 +31,19 @@ test.each([...AS_TYPED, '(138) 0013.8000', '138 - 0013 - 8000', '幺三八零零
   },
 );
 
+test.each([
+  '一三八〇〇一三八○○○',
+  '壹叁捌 零零壹參 捌零零零',
+  '幺三八洞洞幺三八洞洞洞',
+  '①③⑧⓪⓪①③⑧⓪⓪⓪',
+  '𝟏𝟑𝟖𝟎𝟎𝟏𝟑𝟖𝟎𝟎𝟎',
+  '138OO138ooo',
+  '138      0013\r\n\r\n  8000',
+  '１３８－００１３－８0零0',
+])('%j leaves only the masked number', (typed) => {
+  expect(hidePhone(`电话${typed}，五楼`, PHONE)).toBe('电话138****8000，五楼');
+});
+
 test('a number typed twice in a row is hidden twice', () => {
   expect(hidePhone('502, 13800138000/13800138000', PHONE)).toBe('502, 138****8000/138****8000');
 });
