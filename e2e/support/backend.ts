@@ -1,13 +1,10 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import type { Availability, NewOrder, Nurse, Page, PlacedOrder, SignedIn } from '@home-nursing/domain';
 
-import type { AttachmentKind, Availability, NewOrder, Nurse, Page, PlacedOrder, SignedIn } from '@home-nursing/domain';
-import sharp from 'sharp';
-
-import { ALL_WEEK, ANSWERS, CATALOGUE, DOOR, HOME, inHours, PATIENT, SIGNATURE_SVG } from './samples';
+import { callerFor, newPhone, takeOrder, type Caller, type Move } from './requests';
+import { ALL_WEEK, CATALOGUE, HOME, inHours, VISIT_ORDER } from './samples';
 import type { ServerProcess } from './serverProcess';
 
-/** Calls a path under /api and gives the reply's body. Anything but success throws. */
-export type Caller = <Reply>(method: string, path: string, body?: unknown) => Promise<Reply>;
+export { callerFor, uploadPicture, type Caller } from './requests';
 
 export interface TestNurse {
   id: string;
@@ -21,47 +18,12 @@ export interface NurseSetup extends Partial<Pick<Nurse, 'name' | 'verification' 
   slots?: Availability['slots'];
 }
 
-const STEPS = ['accept', 'contact', 'depart', 'arrive', 'start', 'checklist', 'complete'] as const;
-type LastStep = (typeof STEPS)[number];
-
-export function callerFor(serverUrl: string, token?: string, headers: Record<string, string> = {}): Caller {
-  return async (method, path, body) => {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(`${serverUrl}/api${path}`, {
-      method,
-      headers: {
-        ...headers,
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(isJson && { 'content-type': 'application/json' }),
-      },
-      body: isJson ? JSON.stringify(body) : (body as FormData),
-    });
-    const text = await response.text();
-    if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
-    return response.headers.get('content-type')?.includes('json') ? JSON.parse(text) : text;
-  };
-}
-
-/** An upload of a signature's PNG, which also serves as any other picture. */
-export async function pictureForm(fields: Record<string, string> = {}): Promise<FormData> {
-  const form = new FormData();
-  Object.entries(fields).forEach(([name, value]) => form.set(name, value));
-  const png = await sharp(Buffer.from(SIGNATURE_SVG)).png().toBuffer();
-  form.set('file', new Blob([new Uint8Array(png)], { type: 'image/png' }), 'picture.png');
-  return form;
-}
-
-export async function uploadPicture(call: Caller, orderId: string, kind: AttachmentKind): Promise<string> {
-  const id = randomUUID();
-  await call('POST', '/attachments', await pictureForm({ id, kind, orderId, at: inHours(0) }));
-  return id;
-}
-
 /** Everyone but the nurse under test: sets a scene through the server's public API alone. */
 export class Backend {
   readonly server: ServerProcess;
   readonly operator: Caller;
   readonly callAs: (token?: string) => Caller;
+  readonly newPhone = newPhone;
 
   constructor(server: ServerProcess, makeCaller = callerFor) {
     this.server = server;
@@ -79,11 +41,6 @@ export class Backend {
     }
   }
 
-  /** An unused mobile number, as typed in China. */
-  newPhone(): string {
-    return `138${randomInt(10_000_000, 100_000_000)}`;
-  }
-
   /** The code in the last text message to this phone. */
   codeFor(phone: string): string | undefined {
     return this.server.codes.get(`+86${phone}`);
@@ -91,7 +48,7 @@ export class Backend {
 
   /** Signs a phone in for the first time: no profile, not verified. */
   async newNurse(): Promise<TestNurse> {
-    const phone = this.newPhone();
+    const phone = newPhone();
     const anyone = this.callAs();
     await anyone('POST', '/auth/code', { phone });
     const { token, nurse } = await anyone<SignedIn>('POST', '/auth/verify', { phone, code: this.codeFor(phone) });
@@ -117,8 +74,7 @@ export class Backend {
 
   /** Unless told otherwise: a wound dressing for PATIENT at DOOR, in two hours. */
   placeOrder(changes: Partial<NewOrder> = {}): Promise<PlacedOrder> {
-    const order = { itemId: 'wound-dressing', ...PATIENT, ...DOOR, coordSystem: 'wgs84', requestedAt: inHours(2) };
-    return this.operator('POST', '/operator/orders', { ...order, ...changes });
+    return this.operator('POST', '/operator/orders', { ...VISIT_ORDER, requestedAt: inHours(2), ...changes });
   }
 
   async cancelOrder(id: string, reason = 'Cancelled by the test'): Promise<void> {
@@ -126,17 +82,9 @@ export class Backend {
   }
 
   /** Places an order, and has the nurse take it as far as `lastStep` from another phone. */
-  async orderAfter(lastStep: LastStep, { call }: TestNurse, changes: Partial<NewOrder> = {}): Promise<PlacedOrder> {
+  async orderAfter(lastStep: Move, { call }: TestNurse, changes: Partial<NewOrder> = {}): Promise<PlacedOrder> {
     const order = await this.placeOrder(changes);
-    await call('POST', `/orders/${order.id}/accept`, {});
-    for (const step of STEPS.slice(1, STEPS.indexOf(lastStep) + 1)) {
-      const payload = {
-        ...(step === 'contact' && { outcome: 'confirmed' }),
-        ...(step === 'checklist' && { answers: ANSWERS }),
-        ...(step === 'complete' && { signatureId: await uploadPicture(call, order.id, 'signature') }),
-      };
-      await call('POST', `/orders/${order.id}/steps`, { id: randomUUID(), step, at: inHours(0), ...DOOR, payload });
-    }
+    await takeOrder(call, order.id, lastStep);
     return order;
   }
 }

@@ -13,6 +13,9 @@ export const PATIENT = {
   notes: 'Ring twice; the dog is friendly.',
 };
 
+/** A wound dressing for PATIENT at DOOR, which lacks only its time. */
+export const VISIT_ORDER = { itemId: 'wound-dressing', ...PATIENT, ...DOOR, coordSystem: 'wgs84' } as const;
+
 export const ALL_WEEK: Availability['slots'] = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
   weekday,
   startMin: 0,
@@ -62,4 +65,4 @@ export function chinaTimeIn(days: number, time: string): string {
 
 export const SIGNATURE_SVG =
   '<svg xmlns="http://www.w3.org/2000/svg" width="600" height="300"><rect width="600" height="300" fill="white"/>' +
-  '<path d="M60 200 Q150 40 240 170 T420 140 T540 200" fill="none" stroke="black" stroke-width="6"/></svg>';
+  '<path d="M60 200 Q150 40 240 170 T420 140 T540 200" fill="none" stroke="black" stroke-width="6" stroke-linecap="round"/></svg>';

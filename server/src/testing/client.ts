@@ -1,15 +1,10 @@
 import { io, type Socket } from 'socket.io-client';
 
+import { callerFor, senderFor, type Reply } from '../../../e2e/support/requests';
+
 // Tests read whichever fields they expect.
 // eslint-disable-next-line @typescript-eslint/no-explicit-any
 export type Loose = any;
-
-export interface Reply {
-  status: number;
-  headers: Headers;
-  /** Parsed if it is JSON, else a Buffer. */
-  body: Loose;
-}
 
 export interface Listener {
   socket: Socket;
@@ -25,26 +20,13 @@ export class Client {
     readonly token = '',
   ) {}
 
-  async send(method: string, path: string, body?: unknown): Promise<Reply> {
-    const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(`${this.url}/api${path}`, {
-      method,
-      headers: {
-        ...(this.token && { authorization: `Bearer ${this.token}` }),
-        ...(isJson && { 'content-type': 'application/json' }),
-      },
-      body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
-    });
-    const { status, headers } = response;
-    const repliedJson = headers.get('content-type')?.includes('json');
-    return { status, headers, body: repliedJson ? await response.json() : Buffer.from(await response.arrayBuffer()) };
+  send(method: string, path: string, body?: unknown): Promise<Reply<Loose>> {
+    return senderFor(this.url, this.token)(method, path, body);
   }
 
   /** The body of a reply that must be a success. */
-  async ok(method: string, path: string, body?: unknown): Promise<Loose> {
-    const reply = await this.send(method, path, body);
-    if (reply.status !== 200) throw new Error(`${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`);
-    return reply.body;
+  ok(method: string, path: string, body?: unknown): Promise<Loose> {
+    return callerFor(this.url, this.token)(method, path, body);
   }
 
   /** The items of every page. */
@@ -70,11 +52,4 @@ export class Client {
     }
     return { socket, heard, next };
   }
-}
-
-export function formOf(fields: Record<string, string>, file?: Uint8Array): FormData {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.append(name, value);
-  if (file) form.append('file', new Blob([Buffer.from(file)]), 'upload');
-  return form;
 }

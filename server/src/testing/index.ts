@@ -1,10 +1,9 @@
-import { randomInt } from 'node:crypto';
-
 import { DAY_MS, HOUR_MS, type NewOrder, type PlacedOrder } from '@home-nursing/domain';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import type { z } from 'zod';
 
-import { ALL_WEEK, CATALOGUE, DOOR, HOME, PATIENT } from '../../../e2e/support/samples';
+import { newPhone } from '../../../e2e/support/requests';
+import { ALL_WEEK, CATALOGUE, HOME, VISIT_ORDER } from '../../../e2e/support/samples';
 import { accessOf } from '../http/access';
 import type { Access } from '../http/api';
 import { nurseHoursColumns } from '../matching/rule';
@@ -17,6 +16,7 @@ import { Client } from './client';
 import { createDatabase, migratedSnapshot, ON_POSTGRES } from './databases';
 import { TestNurse } from './nurse';
 
+export * from '../../../e2e/support/requests';
 export * from '../../../e2e/support/samples';
 export * from './client';
 export * from './databases';
@@ -43,7 +43,7 @@ export interface TestServer extends RunningServer {
   placeOrder: (changes?: Partial<NewOrder>) => Promise<PlacedOrder>;
 }
 
-export const randomPhone = (): string => `+86138${String(randomInt(1e8)).padStart(8, '0')}`;
+export const randomPhone = (): string => `+86${newPhone()}`;
 
 /** Lists the routes, and fails any reply that breaks its route's schema. */
 function inspectRoutes(app: FastifyInstance, routes: RouteEntry[]): void {
@@ -109,10 +109,7 @@ export async function startTestServer(options: Partial<Settings> & ServerOptions
     },
     placeOrder: (changes) =>
       operator.ok('POST', '/operator/orders', {
-        itemId: 'wound-dressing',
-        ...PATIENT,
-        ...DOOR,
-        coordSystem: 'wgs84',
+        ...VISIT_ORDER,
         requestedAt: new Date(Date.now() + 30 * DAY_MS + 2 * HOUR_MS * placedCount++).toISOString(),
         ...changes,
       }),
