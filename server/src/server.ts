@@ -13,6 +13,7 @@ import { openDatabase } from './db';
 import { dropExpiredRows, tidyEmbeddedDatabase } from './db/upkeep';
 import { describeError, hasErrorCode, SetupError } from './errors';
 import { createApp } from './http/app';
+import { localUrl } from './http/addresses';
 import { servePages, type PageFolders } from './http/pages';
 import { createLog } from './log';
 import { keepHallsLive } from './matching/push';
@@ -45,11 +46,6 @@ export interface RunningServer {
   close: () => Promise<void>;
 }
 
-function localUrl({ host }: Settings, port: number): string {
-  const name = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host;
-  return `http://${name.includes(':') ? `[${name}]` : name}:${port}`;
-}
-
 async function createContext(settings: Settings, options: ServerOptions): Promise<Context> {
   const { codeWebhookUrl = '' } = settings;
   if (!codeWebhookUrl && !options.sendCode) {
@@ -71,7 +67,7 @@ async function createContext(settings: Settings, options: ServerOptions): Promis
       options.sendCode ??
       (async (phone, code) =>
         void (await callWebhook(context, 'sign-in code gateway', codeWebhookUrl, { phone, code }))),
-    publicUrl: () => settings.publicUrl ?? localUrl(settings, settings.port),
+    publicUrl: () => settings.publicUrl ?? localUrl(settings.host, settings.port),
   };
   return context;
 }
@@ -119,7 +115,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     if (!settings.databaseUrl) background.every(MINUTE_MS, 'tidy the database', () => tidyEmbeddedDatabase(db));
     await options.prepare?.(context);
 
-    const url = localUrl(settings, await listen(app, settings));
+    const url = localUrl(settings.host, await listen(app, settings));
     context.publicUrl = () => settings.publicUrl ?? url;
     let closing: Promise<void> | undefined;
     return { url, context, close: () => (closing ??= close()) };

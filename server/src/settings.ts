@@ -2,6 +2,7 @@ import { iceServerSchema, type IceServer } from '@home-nursing/domain/schemas';
 import { z } from 'zod';
 
 import { SetupError } from './errors';
+import { DEFAULT_HOST, DEFAULT_PORT } from './http/addresses';
 
 /** As DATA_DIR, keeps the embedded database in memory. */
 export const IN_MEMORY = 'memory://';
@@ -57,8 +58,8 @@ const databaseSchema = z.object({
 });
 
 const serverSchema = z.object({
-  HOST: z.string().default('127.0.0.1'),
-  PORT: wholeNumber(0, 65_535).default(4000),
+  HOST: z.string().default(DEFAULT_HOST),
+  PORT: wholeNumber(0, 65_535).default(DEFAULT_PORT),
   PUBLIC_URL: webAddress.optional(),
   OPERATOR_KEY: z
     .string({ error: 'is not set. Give it a secret of 32 characters or more' })

@@ -25,8 +25,7 @@ async function requireRoomInChat(trx: Db, orderId: string, state: OrderState): P
     .where((eb) => eb.and({ orderId, type: 'attachment' }))
     .where(sql<boolean>`case when type = 'attachment' then body ->> 'kind' end = 'chat_image'`)
     .executeTakeFirstOrThrow();
-  if (sent > imagesPerOrder)
-    throw new Refusal('too_many_photos', `A chat holds at most ${imagesPerOrder} of her images.`);
+  if (sent > imagesPerOrder) throw new Refusal('too_many_photos', `A chat holds at most ${imagesPerOrder} images.`);
 }
 
 /** Cleans an image and adds it to the record of one of the nurse's orders. */

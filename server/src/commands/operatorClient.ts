@@ -4,6 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import type { ApiError, Page } from '@home-nursing/domain';
 
 import { describeError, SetupError } from '../errors';
+import { DEFAULT_HOST, DEFAULT_PORT, localUrl } from '../http/addresses';
 
 /** Escapes what a terminal would act on: control characters, and marks that reorder text. Newlines stay. */
 export function terminalSafe(text: string): string {
@@ -26,8 +27,7 @@ export async function readJsonFile(path: string): Promise<unknown> {
 }
 
 function serverUrl({ SERVER_URL, HOST, PORT } = process.env): string {
-  const host = !HOST || HOST === '0.0.0.0' || HOST === '::' ? '127.0.0.1' : HOST;
-  return (SERVER_URL || `http://${host}:${PORT || 4000}`).replace(/\/+(api\/?)?$/, '');
+  return (SERVER_URL || localUrl(HOST || DEFAULT_HOST, PORT || DEFAULT_PORT)).replace(/\/+(api\/?)?$/, '');
 }
 
 /** Calls one of the operator's routes on the running server. */

@@ -76,9 +76,14 @@ export function openConsultation(db: Db, nurseId: string, id: string): Promise<C
   });
 }
 
+/** The server can't see whether a call by masked number connected, so placing one counts. */
 async function madeContact(db: Db, orderId: string): Promise<boolean> {
   const messages = db.selectFrom('messages').select('id').where('orderId', '=', orderId).where('sender', '=', 'nurse');
-  const calls = db.selectFrom('calls').select('id').where('orderId', '=', orderId).where('connectedAt', 'is not', null);
+  const calls = db
+    .selectFrom('calls')
+    .select('id')
+    .where('orderId', '=', orderId)
+    .where((row) => row.or([row('connectedAt', 'is not', null), row('channel', '=', 'masked_number')]));
   return Boolean(await messages.unionAll(calls).limit(1).executeTakeFirst());
 }
 

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import type { IncomingMessage } from 'node:http';
 
 import swagger from '@fastify/swagger';
@@ -5,7 +6,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import type { Context } from '../context';
-import { notFound } from '../errors';
+import { notFound, Refusal } from '../errors';
 import { newId } from '../secrets';
 import { replyWithError } from './failures';
 import { validatorCompiler } from './validation';
@@ -36,9 +37,12 @@ export async function createApp({ settings, log }: Context): Promise<FastifyInst
 
   // Many clients send a content type with an empty body, on routes such as Accept that take none.
   const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body, done),
-  );
+  app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, body, done) => {
+    if (body.length === 0) return done(null, undefined);
+    // Read leniently, a body in GBK would be stored with a garbled name and address.
+    if (!isUtf8(body)) return done(new Refusal('invalid', 'body must be JSON in UTF-8, but is in another encoding.'));
+    return parseJson(request, body.toString(), done);
+  });
   app.addContentTypeParser<string>(
     'application/x-www-form-urlencoded',
     { parseAs: 'string' },

@@ -46,7 +46,7 @@ export async function servePages(pages: FastifyInstance, { webDir, patientDir }:
     const path = (request.params as { '*'?: string })['*'] ?? '';
     // A path without an extension is one of the app's own routes.
     const file = /\.\w+$/.test(path) ? path : 'index.html';
-    if (/^api(\/|$)/.test(path) || !existsSync(join(folder, file))) throw notFound('route');
+    if (/^api(\/|$)|\.\.[\\/]/.test(path) || !existsSync(join(folder, file))) throw notFound('route');
     const caching = HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
     return reply.header('cache-control', caching).header('vary', 'accept-encoding').sendFile(`/${file}`, folder);
   };

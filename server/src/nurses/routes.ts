@@ -2,6 +2,7 @@ import { availabilitySchema, nurseSchema, offeringsSchema, profileChangeSchema }
 
 import { cleanImage } from '../attachments/images';
 import { readUpload } from '../attachments/upload';
+import { spendAllowance } from '../auth/allowances';
 import { listServiceItems } from '../catalogue/queries';
 import type { Context } from '../context';
 import { invalidField } from '../errors';
@@ -12,6 +13,8 @@ import { changeNurse, changeProfile, saveAvailability, savePhoto } from './chang
 import { readNurse, readPhoto, toNurse } from './queries';
 
 const PORTRAIT_EDGE_PX = 800;
+/** Anyone can sign up, and decoding an image is the most work that an unverified account can ask for. */
+const PORTRAITS_PER_HOUR = 30;
 
 function profileRoutes(api: Api, context: Context): void {
   const { db } = context;
@@ -39,6 +42,12 @@ function profileRoutes(api: Api, context: Context): void {
     '/me/photo',
     { schema: { summary: 'Replace her photo', description: 'A multipart form with `file`.', response } },
     async (request) => {
+      await spendAllowance(db, {
+        key: `portraits:${request.nurseId}`,
+        limit: PORTRAITS_PER_HOUR,
+        windowSeconds: 3600,
+        exhausted: 'The photo was changed too often.',
+      });
       const { bytes } = await cleanImage((await readUpload(request)).file, { edge: PORTRAIT_EDGE_PX });
       return toNurse(await savePhoto(db, request.nurseId, newId(), bytes));
     },

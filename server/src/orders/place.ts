@@ -34,9 +34,16 @@ function visitPosition(order: NewOrder): Position {
   return readAddressPosition({ lat: required('lat'), lng: required('lng') }, required('coordSystem'));
 }
 
-async function findReferenced(db: Db, { reference }: NewOrder): Promise<{ id: string } | undefined> {
+async function findReferenced(db: Db, { reference, patientPhone }: NewOrder): Promise<{ id: string } | undefined> {
   if (!reference) return undefined;
-  return db.selectFrom('orders').select('id').where('reference', '=', reference).executeTakeFirst();
+  const earlier = await db
+    .selectFrom('orders')
+    .select(['id', 'patientPhone'])
+    .where('reference', '=', reference)
+    .executeTakeFirst();
+  if (!earlier || earlier.patientPhone === patientPhone) return earlier;
+  // The reply's link would open one patient's chat to another.
+  throw new Refusal('id_reused', `This reference belongs to order ${earlier.id}, which has another patientPhone.`);
 }
 
 /** Undefined if another request has just used the reference. */

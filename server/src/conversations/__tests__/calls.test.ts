@@ -95,7 +95,7 @@ test("a room is closed to another order's parties, even with its token", async (
   expect((await record()).calls).toMatchObject([{ endedAt: null }]);
 });
 
-test('a gateway gives a masked number, and one that fails or gives the real number is refused', async () => {
+test('a gateway gives a masked number, which counts as contact, and one that fails or gives the real number is refused', async () => {
   const asked: unknown[] = [];
   const replies = ['{"maskedNumber":"+86 170 0000 0001,123#"}', '{"maskedNumber":"139-1234-5678"}', '<html>', ''];
   const gateway = createServer(async (request, response) => {
@@ -110,11 +110,13 @@ test('a gateway gives a masked number, and one that fails or gives the real numb
     gateway.close();
   });
 
-  const { id, nurse, record } = await acceptedOrder(server);
+  const { id, nurse, record } = await acceptedOrder(server, { itemId: 'consult-phone' });
   const call = () => nurse.send('POST', '/calls', { orderId: id });
   expect((await call()).body).toEqual({ maskedNumber: '+86 170 0000 0001,123#' });
   expect(asked).toEqual([{ orderId: id, nursePhone: nurse.phone, patientPhone: '+8613912345678' }]);
   while (replies.length > 0) expect(await call()).toMatchObject({ status: 502, body: { code: 'gateway_failed' } });
   expect((await record()).calls).toMatchObject([{ channel: 'masked_number', outcome: null }]);
+  await nurse.ok('POST', `/consultations/${id}/close`, { summary: 'Advised by phone' });
+  expect((await record()).flags).toEqual([]);
   expect(server.logLines.join()).not.toMatch(/1234.?5678/);
 });

@@ -120,6 +120,7 @@ test('every route refuses an odd id, and survives an odd query', async () => {
 test.each([
   ['cut-off JSON', { body: '{"id":' }, /JSON/],
   ['no body', {}, /body/],
+  ['a note in GBK', { body: Buffer.from('{"note":"\xcd\xf5"}', 'latin1') }, /UTF-8/],
   ['deep nesting', { body: `{"items":${'['.repeat(100_000)}${']'.repeat(100_000)}}` }, /nested/],
   ['a prototype key', { body: '{"__proto__":{"id":"a"}}' }, /JSON/],
   ['another content type', { type: 'application/xml', body: '<a/>' }, /Content-Type/],

@@ -47,7 +47,7 @@ test('the web app and the patient page are served with their caching and securit
   expect((await get(BUNDLE)).headers.get('cache-control')).toContain('immutable');
 
   for (const path of ['/missing.js', '/api/missing', '/..%2Fprivate.txt', '/%00.js']) {
-    expect([400, 404], path).toContain((await get(path)).status);
+    expect((await get(path)).status, path).toBe(404);
   }
   expect(Object.fromEntries((await get('/api/health')).headers)).toMatchObject({
     'cache-control': 'no-store',

@@ -63,3 +63,9 @@ test('the operator finds her by phone number, sees her photo, and she hears of t
   await next('nurse:updated');
   expect((await nurse.ok('GET', '/me')).verification).toBe('verified');
 });
+
+test('her photo can be changed 30 times in an hour', async () => {
+  const [nurse, jpeg] = [await server.addNurse(), await makeJpeg()];
+  for (let sent = 0; sent < 30; sent++) await nurse.ok('PUT', '/me/photo', formOf({}, jpeg));
+  expect((await nurse.send('PUT', '/me/photo', formOf({}, jpeg))).body.code).toBe('too_many_requests');
+});

@@ -57,6 +57,11 @@ test('a reference that is sent again, even at once, places nothing new, and ever
   }
 });
 
+test("a reference that comes again for another patient gets no link to the first one's chat", async () => {
+  await placeOrder({ reference: 'desk-18' });
+  await expect(placeOrder({ reference: 'desk-18', patientPhone: '13700001111' })).rejects.toThrow(/409 .*id_reused/);
+});
+
 test('a placed order keeps its fee, duration and checklist when the catalogue changes', async () => {
   const { id } = await placeOrder();
   const before = await readOrder(id);
