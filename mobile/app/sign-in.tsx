@@ -1,61 +1,32 @@
 import type { ReactElement } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TextBox } from '@/src/components/form';
-import { Button, Card, Notice, ScreenFrame } from '@/src/components/shared';
-import { AppText, Column, IconDisc } from '@/src/design-system';
-import { useSignInForm } from '@/src/hooks/useSignInForm';
+import { SignInCard } from '@/src/components/account/SignInCard';
+import { AppText, colors, Column, gaps, IconDisc } from '@/src/design-system';
 import { words } from '@/src/i18n/words';
 
-const wording = words.account.signIn;
-
 export default function SignInScreen(): ReactElement {
-  const form = useSignInForm();
-  const { problems, secondsToResend, wasSent } = form;
-  const sendLabel = wasSent ? wording.resend : wording.send;
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <ScreenFrame title={words.common.appName}>
-      <Column justify="center" style={{ flexGrow: 1 }}>
-        <Card>
-          <Column gap="lg">
-            <Column align="center" gap="sm">
-              <IconDisc large name="heartbeat" />
-              <AppText variant="title" role="heading">
-                {wording.title}
-              </AppText>
-              <AppText color="secondary" align="center">
-                {wording.help}
-              </AppText>
-            </Column>
-            <TextBox
-              label={wording.phone}
-              value={form.phone}
-              onChangeText={form.setPhone}
-              error={problems.phone}
-              keyboardType="phone-pad"
-              autoComplete="tel"
-            />
-            <Button
-              variant="secondary"
-              label={secondsToResend > 0 ? wording.resendIn(secondsToResend) : sendLabel}
-              disabled={secondsToResend > 0}
-              busy={form.isSending}
-              onPress={form.sendCode}
-            />
-            {wasSent && <Notice tone="success" text={wording.sent} />}
-            <TextBox
-              label={wording.code}
-              value={form.code}
-              onChangeText={form.setCode}
-              error={problems.code}
-              keyboardType="number-pad"
-              autoComplete="one-time-code"
-              onSubmitEditing={form.submit}
-            />
-            {problems.form ? <Notice tone="danger" text={problems.form} /> : null}
-            <Button large label={wording.title} busy={form.isSubmitting} onPress={form.submit} />
-          </Column>
-        </Card>
-      </Column>
-    </ScreenFrame>
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.body, { paddingBottom: bottom + gaps.gutter }]}
+      >
+        <Column align="center" gap="sm">
+          <IconDisc large name="heartbeat" />
+          <AppText variant="display" align="center" color="primary">
+            {words.common.appName}
+          </AppText>
+        </Column>
+        <SignInCard />
+      </ScrollView>
+    </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.canvas },
+  body: { flexGrow: 1, justifyContent: 'center', gap: gaps.xxl, padding: gaps.gutter },
+});

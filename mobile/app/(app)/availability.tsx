@@ -1,37 +1,39 @@
-import type { Availability } from '@home-nursing/domain';
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AcceptingSwitch } from '@/src/components/account/AcceptingSwitch';
 import { ClosedDates } from '@/src/components/account/ClosedDates';
 import { EditingFrame } from '@/src/components/account/EditingFrame';
+import { useSetupStep } from '@/src/components/account/setup';
 import { WeeklyHours } from '@/src/components/account/WeeklyHours';
+import { AcceptingSwitch } from '@/src/components/orders/AcceptingSwitch';
 import { LoadStatus } from '@/src/components/shared';
 import { useEdits } from '@/src/hooks/useEdits';
+import { useNurse } from '@/src/hooks/useNurse';
 import { useAvailability, useAvailabilityChange } from '@/src/hooks/useWorkSettings';
 import { words } from '@/src/i18n/words';
 
-const TO_HALL = { label: words.account.setup.toHall, go: () => router.dismissTo('/') };
+const wording = words.account.availability;
 
 export default function AvailabilityScreen(): ReactElement {
-  const { setup } = useLocalSearchParams<{ setup?: string }>();
+  const setup = useSetupStep('availability');
+  const nurse = useNurse().data;
   const saved = useAvailability();
-  const edits = useEdits<Availability>();
+  const edits = useEdits(saved.data);
   const change = useAvailabilityChange();
   const hours = saved.data && { ...saved.data, ...edits.changes };
 
   return (
     <EditingFrame
-      title={words.account.availability.title}
+      title={wording.title}
       isLoaded={Boolean(hours)}
       edits={edits}
+      warning={hours?.slots.length === 0 ? wording.noHours : undefined}
       save={async () => hours && change.mutateAsync(hours)}
-      onward={setup ? TO_HALL : undefined}
+      setup={setup}
     >
       <LoadStatus of={saved} />
-      <AcceptingSwitch />
       {hours && (
         <>
+          {nurse && <AcceptingSwitch nurse={nurse} />}
           <WeeklyHours slots={hours.slots} onChange={(slots) => edits.change({ slots })} />
           <ClosedDates exceptions={hours.exceptions} onChange={(exceptions) => edits.change({ exceptions })} />
         </>

@@ -1,70 +1,50 @@
-import { LIMITS, type ProfileChange } from '@home-nursing/domain';
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { Nurse } from '@home-nursing/domain';
+import { useRef, type ReactElement } from 'react';
 
 import { EditingFrame } from '@/src/components/account/EditingFrame';
+import { IdentityFields, type IdentityCheck } from '@/src/components/account/IdentityFields';
 import { NurseSummary } from '@/src/components/account/NurseSummary';
 import { PortraitButtons } from '@/src/components/account/PortraitButtons';
 import { ServiceArea } from '@/src/components/account/ServiceArea';
-import { TextBox } from '@/src/components/form';
-import { Card, LoadStatus } from '@/src/components/shared';
-import { AppText } from '@/src/design-system';
+import { useSetupStep } from '@/src/components/account/setup';
+import { SignOutButton } from '@/src/components/account/SignOutButton';
+import { LoadStatus } from '@/src/components/shared';
 import { useEdits } from '@/src/hooks/useEdits';
 import { useNurse, useProfileChange } from '@/src/hooks/useNurse';
 import { words } from '@/src/i18n/words';
 
-const { profile: wording, setup, verificationHelp } = words.account;
-const TO_OFFERINGS = { label: setup.toOfferings, go: () => router.replace('/offerings?setup=1') };
+const wording = words.account.profile;
 
 export default function ProfileScreen(): ReactElement {
-  const saved = useNurse();
-  const edits = useEdits<ProfileChange>();
+  const setup = useSetupStep('profile');
+  const lookup = useNurse();
+  const saved = lookup.data;
+  const edits = useEdits<Nurse>(saved);
   const change = useProfileChange();
-  const [wasChecked, setChecked] = useState(false);
-  const nurse = saved.data && { ...saved.data, ...edits.changes };
-  const isSetup = saved.data?.name === '';
-  const missing = { name: !nurse?.name.trim(), licenceNo: !nurse?.licenceNo.trim() };
+  const identity = useRef<IdentityCheck>(null);
+  const edited = saved && { ...saved, ...edits.changes };
 
   return (
     <EditingFrame
-      title={isSetup ? wording.setupTitle : wording.title}
-      isLoaded={Boolean(nurse)}
+      title={setup ? wording.setupTitle : wording.title}
+      isLoaded={Boolean(saved)}
       edits={edits}
-      check={() => {
-        setChecked(true);
-        return !missing.name && !missing.licenceNo;
-      }}
+      check={() => identity.current?.check() ?? false}
       save={() => change.mutateAsync(edits.changes)}
-      onward={isSetup ? TO_OFFERINGS : undefined}
+      setup={setup}
     >
-      <LoadStatus of={saved} />
-      {saved.data && nurse && (
+      <LoadStatus of={lookup} />
+      {saved && edited && (
         <>
-          <NurseSummary nurse={saved.data}>
+          <NurseSummary nurse={saved}>
             <PortraitButtons />
           </NurseSummary>
-          <Card>
-            <TextBox
-              label={wording.name}
-              value={nurse.name}
-              onChangeText={(name) => edits.change({ name })}
-              error={wasChecked && missing.name ? wording.nameMissing : undefined}
-              maxLength={LIMITS.nameLength}
-              autoComplete="name"
-            />
-            <TextBox
-              label={wording.licence}
-              value={nurse.licenceNo}
-              onChangeText={(licenceNo) => edits.change({ licenceNo })}
-              error={wasChecked && missing.licenceNo ? wording.licenceMissing : undefined}
-              maxLength={LIMITS.licenceLength}
-              autoCorrect={false}
-            />
-            <AppText color="secondary">{verificationHelp[nurse.verification]}</AppText>
-          </Card>
-          <ServiceArea nurse={nurse} isHomeUnsaved={'homeLat' in edits.changes} onChange={edits.change} />
+          <IdentityFields ref={identity} saved={saved} edited={edited} onChange={edits.change} />
+          <ServiceArea nurse={edited} isHomeUnsaved={'homeLat' in edits.changes} onChange={edits.change} />
         </>
       )}
+      {/* Me is out of reach until she has a name, and she may have signed in with the wrong number. */}
+      {setup && <SignOutButton />}
     </EditingFrame>
   );
 }

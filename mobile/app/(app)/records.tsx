@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
 
 import { FilterRow } from '@/src/components/records/FilterRow';
-import { RecordLink } from '@/src/components/records/RecordLink';
-import { Button, LoadStatus, Placeholder, screenBody, ScreenFrame } from '@/src/components/shared';
-import { Column } from '@/src/design-system';
-import { useRecords } from '@/src/hooks/useRecords';
+import { RecordCard } from '@/src/components/records/RecordCard';
+import { Button, PagedList, Placeholder, ScreenFrame } from '@/src/components/shared';
+import { usePullToRefresh } from '@/src/hooks/usePullToRefresh';
+import { refreshRecords, useRecords } from '@/src/hooks/useRecords';
 import { words } from '@/src/i18n/words';
 import type { RecordFilter } from '@/src/services/records';
 
@@ -14,6 +13,7 @@ const wording = words.records.list;
 export default function ServiceRecordsScreen(): ReactElement {
   const [filter, setFilter] = useState<RecordFilter>({});
   const list = useRecords(filter);
+  const pull = usePullToRefresh(refreshRecords);
   const empty =
     filter.month || filter.type ? (
       <Placeholder icon="filter" title={wording.noMatch}>
@@ -24,28 +24,12 @@ export default function ServiceRecordsScreen(): ReactElement {
     );
   return (
     <ScreenFrame back title={wording.title} scroll={false}>
-      <FlatList
-        data={list.data}
-        keyExtractor={({ id }) => id}
-        contentContainerStyle={screenBody}
-        onEndReached={list.loadMore}
-        ListHeaderComponent={
-          <Column>
-            <FilterRow filter={filter} onChange={setFilter} />
-            <LoadStatus of={list} />
-          </Column>
-        }
-        ListEmptyComponent={list.data && empty}
-        renderItem={({ item }) => (
-          <RecordLink
-            orderId={item.id}
-            title={item.itemName}
-            detail={[item.patientName, item.district].filter(Boolean).join(' · ')}
-            state={item.state}
-            at={item.endedAt ?? item.requestedAt}
-            cents={item.feeCents}
-          />
-        )}
+      <PagedList
+        of={list}
+        pull={pull}
+        controls={<FilterRow filter={filter} onChange={setFilter} />}
+        empty={empty}
+        renderItem={(record) => <RecordCard record={record} />}
       />
     </ScreenFrame>
   );

@@ -17,15 +17,21 @@ export function useServiceRecord(id: string): ServerData<ServiceRecord> {
   return useServerData(['record', id], () => fetchServiceRecord(id));
 }
 
-function refreshEarnings(): void {
-  void queryClient.invalidateQueries({ queryKey: ['earnings'] }, { cancelRefetch: false });
+export function refreshRecords(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['records'] });
 }
+
+export function refreshEarnings(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['earnings'] }, { cancelRefetch: false });
+}
+
+const refresh = (): void => void refreshEarnings();
 
 /** The sums and the ledger under them, which load, fail and refresh as one. */
 export function useEarnings(): Paged<Earning> & { sums: EarningsPage | undefined } {
   const sums = useServerData(['earnings', 'sums'], () => fetchEarnings());
   const ledger = usePagedData(['earnings', 'ledger'], fetchEarnings);
   // The tab stays mounted while she earns on other screens.
-  useFocusEffect(refreshEarnings);
-  return { ...ledger, sums: sums.data, failure: ledger.failure ?? sums.failure, refresh: refreshEarnings };
+  useFocusEffect(refresh);
+  return { ...ledger, sums: sums.data, failure: ledger.failure ?? sums.failure, refresh };
 }

@@ -10,6 +10,12 @@ export function useUnreadChats(): UnreadChat[] {
   return useServerData(UNREAD_KEY, fetchUnreadChats).data ?? NONE;
 }
 
+/** Adds up the unread messages in the chats that pass a test. */
+export function useUnreadCounter(): (counts: (chat: UnreadChat) => boolean) => number {
+  const chats = useUnreadChats();
+  return (counts) => chats.filter(counts).reduce((sum, { count }) => sum + count, 0);
+}
+
 export function useUnreadCount(orderId: string): number {
-  return useUnreadChats().find((chat) => chat.orderId === orderId)?.count ?? 0;
+  return useUnreadCounter()((chat) => chat.orderId === orderId);
 }

@@ -43,6 +43,14 @@ export function useAvailabilityChange(): UseMutationResult<Availability, Error, 
   return useSettingChange('availability', saveAvailability);
 }
 
-export function useCatalogue(): ServerData<ServiceItem[]> {
-  return useServerData(['catalogue'], fetchCatalogue);
+/** The catalogue and her choice from it, which load, fail and refresh as one. */
+export function useOfferingChoices(): ServerData<Offerings & { items: ServiceItem[] }> {
+  const catalogue = useServerData(['catalogue'], fetchCatalogue);
+  const offerings = useOfferings();
+  return {
+    ...offerings,
+    data: offerings.data && catalogue.data && { ...offerings.data, items: catalogue.data },
+    failure: offerings.failure ?? catalogue.failure,
+    refresh: () => [offerings, catalogue].forEach(({ refresh }) => refresh()),
+  };
 }

@@ -9,7 +9,19 @@ export const HALF_HOURS = Array.from(
   { length: MINUTES_PER_DAY / LIMITS.slotMinutes },
   (_, index) => index * LIMITS.slotMinutes,
 );
-export const OFFICE_HALF_HOURS = HALF_HOURS.filter((minute) => minute >= 9 * 60 && minute < 17 * 60);
+
+function halfHoursBetween(startHour: number, endHour: number): number[] {
+  return HALF_HOURS.filter((minute) => minute >= startHour * 60 && minute < endHour * 60);
+}
+
+export const OFFICE_HALF_HOURS = halfHoursBetween(9, 17);
+/** The night comes last, since few nurses open it. */
+export const PARTS_OF_DAY = [
+  { name: 'morning', halfHours: halfHoursBetween(6, 12) },
+  { name: 'afternoon', halfHours: halfHoursBetween(12, 18) },
+  { name: 'evening', halfHours: halfHoursBetween(18, 24) },
+  { name: 'night', halfHours: halfHoursBetween(0, 6) },
+] as const;
 
 export function openHalfHours(slots: AvailabilitySlot[], weekday: number): number[] {
   return HALF_HOURS.filter((minute) =>

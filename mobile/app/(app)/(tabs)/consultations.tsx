@@ -1,49 +1,44 @@
 import type { ConsultationState } from '@home-nursing/domain';
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 
 import { ConsultationCard } from '@/src/components/consultations/ConsultationCard';
 import { StateTabs } from '@/src/components/consultations/StateTabs';
-import { LoadStatus, Placeholder, ScreenFrame } from '@/src/components/shared';
-import { Column, gaps } from '@/src/design-system';
+import { PagedList, Placeholder, ScreenFrame } from '@/src/components/shared';
 import { useConsultations } from '@/src/hooks/useConsultations';
-import { useUnreadChats } from '@/src/hooks/useUnreadChats';
+import { usePullToRefresh } from '@/src/hooks/usePullToRefresh';
+import { useUnreadCounter } from '@/src/hooks/useUnreadChats';
 import { words } from '@/src/i18n/words';
+import { refreshConversations } from '@/src/services/consultations';
 
 const wording = words.conversations.consultation;
 
 export default function ConsultationsScreen(): ReactElement {
-  const [state, setState] = useState<ConsultationState>('waiting');
+  const [chosen, choose] = useState<ConsultationState>();
+  const waiting = useConsultations('waiting').data;
+  const active = useConsultations('active').data;
+  // Until she picks a tab, an empty Waiting doesn't hide the consultation that she is in the middle of.
+  const state = chosen ?? (waiting?.length === 0 && active?.length ? 'active' : 'waiting');
   const list = useConsultations(state);
-  const unreadChats = useUnreadChats();
+  const pull = usePullToRefresh(refreshConversations);
+  const countUnread = useUnreadCounter();
+  const unreadIn = (shown: { id: string }[] = []): number =>
+    countUnread(({ orderId }) => shown.some(({ id }) => id === orderId));
 
   return (
     <ScreenFrame title={wording.listTitle} scroll={false}>
-      <FlatList
-        data={list.data}
-        keyExtractor={({ id }) => id}
-        contentContainerStyle={styles.content}
-        onEndReached={list.loadMore}
-        ListHeaderComponent={
-          <Column>
-            <StateTabs chosen={state} onChoose={setState} />
-            <LoadStatus of={list} />
-          </Column>
+      <PagedList
+        of={list}
+        pull={pull}
+        controls={
+            <StateTabs
+              chosen={state}
+              unread={{ waiting: unreadIn(waiting), active: unreadIn(active), closed: 0 }}
+              onChoose={choose}
+            />
         }
-        ListEmptyComponent={
-          list.data && <Placeholder icon="comments" title={wording.empty[state]} help={wording.emptyHelp[state]} />
-        }
-        renderItem={({ item }) => (
-          <ConsultationCard
-            consultation={item}
-            unread={unreadChats.find(({ orderId }) => orderId === item.id)?.count}
-          />
-        )}
+        empty={<Placeholder icon="comments" title={wording.empty[state]} help={wording.emptyHelp[state]} />}
+        renderItem={(item) => <ConsultationCard consultation={item} unread={unreadIn([item])} />}
       />
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: gaps.lg, paddingHorizontal: gaps.gutter, paddingBottom: gaps.lg },
-});

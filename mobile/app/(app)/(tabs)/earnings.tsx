@@ -1,34 +1,40 @@
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
 
+import { EarningCard } from '@/src/components/earnings/EarningCard';
 import { MonthsCard } from '@/src/components/earnings/MonthsCard';
 import { TotalCard } from '@/src/components/earnings/TotalCard';
-import { RecordLink } from '@/src/components/records/RecordLink';
-import { Button, LoadStatus, Placeholder, screenBody, ScreenFrame } from '@/src/components/shared';
-import { AppText, Column } from '@/src/design-system';
-import { useEarnings } from '@/src/hooks/useRecords';
+import { Button, PagedList, Placeholder, ScreenFrame } from '@/src/components/shared';
+import { AppText } from '@/src/design-system';
+import { usePullToRefresh } from '@/src/hooks/usePullToRefresh';
+import { refreshEarnings, useEarnings } from '@/src/hooks/useRecords';
 import { words } from '@/src/i18n/words';
 
 const wording = words.records.earnings;
 
 export default function EarningsLedgerScreen(): ReactElement {
   const ledger = useEarnings();
+  const pull = usePullToRefresh(refreshEarnings);
   const { sums, data } = ledger;
   return (
     <ScreenFrame
       title={wording.title}
       scroll={false}
-      action={<Button iconOnly icon="refresh" variant="plain" label={words.common.refresh} onPress={ledger.refresh} />}
+      action={
+        <Button
+          iconOnly
+          icon="refresh"
+          variant="plain"
+          label={words.common.refresh}
+          busy={pull.refreshing}
+          onPress={pull.onRefresh}
+        />
+      }
     >
-      <FlatList
-        tabIndex={0}
-        data={data}
-        keyExtractor={({ id }) => id}
-        contentContainerStyle={screenBody}
-        onEndReached={ledger.loadMore}
-        ListHeaderComponent={
-          <Column gap="lg">
-            <LoadStatus of={ledger} />
+      <PagedList
+        of={ledger}
+        pull={pull}
+        summary={
+          <>
             {sums && <TotalCard sums={sums} />}
             {sums?.months.some(({ amountCents }) => amountCents > 0) && <MonthsCard months={sums.months} />}
             {data?.length ? (
@@ -36,18 +42,10 @@ export default function EarningsLedgerScreen(): ReactElement {
                 {wording.ledger}
               </AppText>
             ) : null}
-          </Column>
+          </>
         }
-        ListEmptyComponent={data && <Placeholder icon="money" title={wording.empty} help={wording.emptyHelp} />}
-        renderItem={({ item }) => (
-          <RecordLink
-            orderId={item.orderId}
-            title={item.itemName}
-            state={item.state}
-            at={item.createdAt}
-            cents={item.amountCents}
-          />
-        )}
+        empty={<Placeholder icon="money" title={wording.empty} help={wording.emptyHelp} />}
+        renderItem={(earning) => <EarningCard earning={earning} />}
       />
     </ScreenFrame>
   );

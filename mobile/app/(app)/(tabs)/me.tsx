@@ -4,21 +4,34 @@ import type { ReactElement } from 'react';
 import { NurseSummary } from '@/src/components/account/NurseSummary';
 import { SignOutButton } from '@/src/components/account/SignOutButton';
 import { LinkRow, LoadStatus, ScreenFrame } from '@/src/components/shared';
+import { AppText } from '@/src/design-system';
 import { useNurse } from '@/src/hooks/useNurse';
 import { words } from '@/src/i18n/words';
 
-const { account, common } = words;
+const { account, common, records } = words;
+const LINKS = [
+  { name: 'profile', icon: 'user', tone: 'primary', title: account.profile.title },
+  { name: 'offerings', icon: 'medkit', tone: 'service', title: account.offerings.title },
+  { name: 'availability', icon: 'calendar', tone: 'offer', title: account.availability.title },
+  { name: 'records', icon: 'folder-open', tone: 'success', title: records.list.title },
+] as const;
 
 export default function MeScreen(): ReactElement {
-  const nurse = useNurse();
+  const lookup = useNurse();
+  const nurse = lookup.data;
   return (
     <ScreenFrame title={common.tabs.me}>
-      <LoadStatus of={nurse} />
-      {nurse.data && <NurseSummary nurse={nurse.data} />}
-      <LinkRow icon="user" title={account.profile.title} onPress={() => router.push('/profile')} />
-      <LinkRow icon="medkit" title={account.offerings.title} onPress={() => router.push('/offerings')} />
-      <LinkRow icon="calendar" title={account.availability.title} onPress={() => router.push('/availability')} />
-      <LinkRow icon="folder-open" title={account.me.records} onPress={() => router.push('/records')} />
+      <LoadStatus of={lookup} />
+      {nurse && (
+        <NurseSummary nurse={nurse}>
+          {nurse.verification !== 'verified' && (
+            <AppText color="secondary">{account.verificationHelp[nurse.verification]}</AppText>
+          )}
+        </NurseSummary>
+      )}
+      {LINKS.map(({ name, ...look }) => (
+        <LinkRow key={name} {...look} detail={account.me[name]} onPress={() => router.push(`/${name}`)} />
+      ))}
       <SignOutButton />
     </ScreenFrame>
   );

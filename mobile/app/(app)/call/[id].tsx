@@ -1,21 +1,26 @@
 import { useLocalSearchParams } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 
 import { CallActions } from '@/src/components/calls/CallActions';
 import { CallFace } from '@/src/components/calls/CallFace';
 import { isUnderWay } from '@/src/components/calls/callStatus';
-import { ScreenFrame } from '@/src/components/shared';
+import { ScreenFrame, showToast } from '@/src/components/shared';
 import { useCall } from '@/src/hooks/useCall';
 import { useContactedOrder } from '@/src/hooks/useConsultations';
 import { words } from '@/src/i18n/words';
+
+const wording = words.conversations.call;
 
 export default function CallScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const order = useContactedOrder(id);
   const call = useCall(id);
+  // Leaving hangs up, and a phone at her ear is easily swiped.
+  usePreventRemove(isUnderWay(call.state), () => showToast(wording.hangUpFirst, { tone: 'warning' }));
   return (
     <ScreenFrame
-      title={words.conversations.call.title}
+      title={wording.title}
       subtitle={order?.itemName}
       back={!isUnderWay(call.state)}
       footer={<CallActions orderId={id} {...call} />}

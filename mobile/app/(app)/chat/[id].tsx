@@ -22,7 +22,7 @@ export default function ChatScreen(): ReactElement {
   return (
     <ScreenFrame
       back
-      scroll={false}
+      scroll={lines.length === 0}
       title={order?.patientName ?? chat.title}
       subtitle={order?.itemName}
       action={
@@ -39,11 +39,20 @@ export default function ChatScreen(): ReactElement {
       }
       footer={hasEnded ? <Notice tone="neutral" text={chat.ended} /> : <MessageComposer orderId={id} />}
     >
-      <Column style={{ paddingHorizontal: gaps.gutter }}>
-        <LoadStatus of={history} />
-        {history.data && lines.length === 0 && <Placeholder icon="comments" title={chat.empty} help={chat.emptyHelp} />}
-      </Column>
-      {lines.length > 0 && <MessageList lines={lines} />}
+      {lines.length > 0 ? (
+        <>
+          <Column style={{ paddingHorizontal: gaps.gutter }}>
+            {/* With something to show, a history that can't be loaded takes a banner and not the screen. */}
+            <LoadStatus of={{ ...history, data: lines }} />
+          </Column>
+          <MessageList lines={lines} />
+        </>
+      ) : (
+        <>
+          <LoadStatus of={history} />
+          {history.data && !hasEnded && <Placeholder icon="comments" title={chat.empty} help={chat.emptyHelp} />}
+        </>
+      )}
     </ScreenFrame>
   );
 }

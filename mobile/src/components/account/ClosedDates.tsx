@@ -2,7 +2,7 @@ import { chinaClock, chinaInstant, type Availability } from '@home-nursing/domai
 import { useState, type ReactElement } from 'react';
 
 import { DateInput } from '@/src/components/form';
-import { Button, Card, Notice } from '@/src/components/shared';
+import { Button, Card, Notice, Sheet } from '@/src/components/shared';
 import { AppText, Inline } from '@/src/design-system';
 import { formatDate } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
@@ -17,6 +17,8 @@ interface ClosedDatesProps {
 export function ClosedDates({ exceptions, onChange }: ClosedDatesProps): ReactElement {
   const [openedAt] = useState(() => new Date());
   const [picked, setPicked] = useState(openedAt);
+  // In a sheet, so that a date which she has picked but not added can't be taken for a closed one.
+  const [isAdding, setAdding] = useState(false);
   const today = chinaClock(openedAt).date;
   const pickedDate = chinaClock(picked).date;
   // Past dates drop out at the next change, so the list never reaches its limit.
@@ -34,22 +36,30 @@ export function ClosedDates({ exceptions, onChange }: ClosedDatesProps): ReactEl
             </AppText>
             <Button
               iconOnly
-              variant="secondary"
-              icon="close"
+              variant="plain"
+              icon="trash-o"
               label={wording.reopen(shown)}
               onPress={() => set(dates.filter((other) => other !== date))}
             />
           </Inline>
         );
       })}
-      <DateInput label={wording.date} mode="date" value={picked} onChange={setPicked} />
-      {pickedDate < today && <Notice tone="danger" text={wording.badDate} />}
-      <Button
-        variant="secondary"
-        label={wording.closeDate}
-        disabled={pickedDate < today}
-        onPress={() => set([...dates, pickedDate])}
-      />
+      <Button variant="secondary" icon="plus" label={wording.addDate} onPress={() => setAdding(true)} />
+      {isAdding && (
+        <Sheet title={wording.addDate} onClose={() => setAdding(false)}>
+          <DateInput label={wording.date} mode="date" value={picked} onChange={setPicked} />
+          {pickedDate < today && <Notice tone="danger" text={wording.badDate} />}
+          <Button
+            large
+            label={wording.closeDate}
+            disabled={pickedDate < today}
+            onPress={() => {
+              set([...dates, pickedDate]);
+              setAdding(false);
+            }}
+          />
+        </Sheet>
+      )}
     </Card>
   );
 }

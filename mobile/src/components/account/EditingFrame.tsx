@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button, Notice, ScreenFrame, Sheet, showToast } from '@/src/components/shared';
 import { AppText } from '@/src/design-system';
@@ -10,41 +11,47 @@ import { describeFailure } from '@/src/i18n/failures';
 import { words } from '@/src/i18n/words';
 import { buzz } from '@/src/utils/haptics';
 
-const { common } = words;
+import { SETUP_LENGTH, type SetupStep } from './setup';
+
+const { account, common } = words;
 
 interface EditingFrameProps {
   title: string;
   isLoaded: boolean;
-  edits: Pick<Edits<unknown>, 'isUnsaved' | 'settle'>;
+  edits: Pick<Edits<unknown>, 'changes' | 'isUnsaved' | 'settle'>;
+  /** Why these settings would bring no orders. It doesn't stop her saving them. */
+  warning?: string;
   /** Shows the fields' own errors, and says whether there are none. */
   check?: () => boolean;
   save: () => Promise<unknown>;
   /** While she sets up her account, saving leads on. */
-  onward?: { label: string; go: () => void };
+  setup?: SetupStep;
   children: ReactNode;
 }
 
 /** A screen with Save in its bar. A failed save keeps her changes, and leaving them unsaved asks first. */
 export function EditingFrame(props: EditingFrameProps): ReactElement {
-  const { title, isLoaded, edits, check, save, onward, children } = props;
+  const { title, isLoaded, edits, warning, check, save, setup, children } = props;
   const navigation = useNavigation();
   const [question, setQuestion] = useState<{ leave: () => void }>();
-  const isMovingOn = useRef(false);
+  // Setup moves on before the screen has rendered again, while the saved changes still count as unsaved.
+  const savedChanges = useRef<unknown>(null);
   usePreventRemove(edits.isUnsaved, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
-    if (isMovingOn.current) leave();
+    if (savedChanges.current === edits.changes) leave();
     else setQuestion({ leave });
   });
 
   const saving = useMutation({ mutationFn: save, onError: () => buzz('error') });
   function submit(): void {
     if (check && !check()) return buzz('error');
+    Keyboard.dismiss();
     saving.mutate(undefined, {
       onSuccess: () => {
         buzz('success');
         edits.settle();
-        isMovingOn.current = Boolean(onward);
-        if (onward) onward.go();
+        savedChanges.current = edits.changes;
+        if (setup) setup.goOn();
         else showToast(common.saved);
       },
     });
@@ -53,12 +60,21 @@ export function EditingFrame(props: EditingFrameProps): ReactElement {
   const stay = (): void => setQuestion(undefined);
   const footer = (
     <>
-      {saving.isError && <Notice tone="danger" text={describeFailure(saving.error)} />}
-      <Button large label={onward?.label ?? common.save} busy={saving.isPending} onPress={submit} />
+      {saving.isError ? (
+        <Notice tone="danger" text={account.notSaved(describeFailure(saving.error))} />
+      ) : (
+        warning && <Notice tone="warning" text={warning} />
+      )}
+      <Button large label={setup?.label ?? common.save} busy={saving.isPending} onPress={submit} />
     </>
   );
   return (
-    <ScreenFrame back title={title} footer={isLoaded && footer}>
+    <ScreenFrame
+      back={setup?.position !== 1}
+      title={title}
+      subtitle={setup && account.setup.step(setup.position, SETUP_LENGTH)}
+      footer={isLoaded && footer}
+    >
       {children}
       {question && (
         <Sheet title={common.discardTitle} onClose={stay}>

@@ -7,6 +7,7 @@ import { AppText, Column, IconDisc, Inline, radii, sizes } from '@/src/design-sy
 import { words } from '@/src/i18n/words';
 
 const { account } = words;
+const CHINESE_MOBILE = /^\+86(1\d{2})(\d{4})(\d{4})$/;
 const VERIFICATION_TONES = { pending: 'warning', verified: 'success', rejected: 'danger' } as const;
 
 export function NurseSummary({ nurse, children }: { nurse: Nurse; children?: ReactNode }): ReactElement {
@@ -20,7 +21,7 @@ export function NurseSummary({ nurse, children }: { nurse: Nurse; children?: Rea
         )}
         <Column gap="xs" align="flex-start" style={styles.facts}>
           {nurse.name ? <AppText variant="heading">{nurse.name}</AppText> : null}
-          <AppText color="secondary">{nurse.phone}</AppText>
+          <AppText color="secondary">{nurse.phone.replace(CHINESE_MOBILE, '$1 $2 $3')}</AppText>
           <Badge label={account.verification[nurse.verification]} tone={VERIFICATION_TONES[nurse.verification]} />
         </Column>
       </Inline>
@@ -31,5 +32,5 @@ export function NurseSummary({ nurse, children }: { nurse: Nurse; children?: Rea
 
 const styles = StyleSheet.create({
   portrait: { width: sizes.discLarge, height: sizes.discLarge, borderRadius: radii.pill },
-  facts: { flexGrow: 1, flexBasis: sizes.figure },
+  facts: { flexGrow: 1, flexBasis: sizes.textColumn },
 });

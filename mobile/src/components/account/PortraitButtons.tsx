@@ -26,6 +26,7 @@ export function PortraitButtons(): ReactElement {
             icon={icon}
             label={label}
             busy={upload.isPending && upload.variables === source}
+            disabled={upload.isPending && upload.variables !== source}
             onPress={() => upload.mutate(source)}
           />
         ))}

@@ -2,29 +2,38 @@ import type { AvailabilitySlot } from '@home-nursing/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/src/components/form';
-import { Button, Card, FactRow, Notice } from '@/src/components/shared';
-import { AppText, Inline } from '@/src/design-system';
-import { formatMinuteOfDay, formatWeekday } from '@/src/i18n/dates';
+import { Button, Card, FactRow, Tappable } from '@/src/components/shared';
+import { AppText, colors, Column, gaps, Icon, Inline, sizes } from '@/src/design-system';
+import { formatWeekday } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
-import { toggled } from '@/src/utils/toggled';
 import {
   EVERY_DAY,
   HALF_HOURS,
-  joinHalfHours,
   OFFICE_HALF_HOURS,
   openHalfHours,
   withHalfHours,
   WORKING_DAYS,
 } from '@/src/utils/weeklyHours';
 
+import { DayHoursSheet } from './DayHoursSheet';
+import { describeHours } from './describeHours';
+
 const wording = words.account.availability;
 
-function describeDay(slots: AvailabilitySlot[], weekday: number): string {
-  const spans = joinHalfHours(weekday, openHalfHours(slots, weekday)).map(
-    ({ startMin, endMin }) => `${formatMinuteOfDay(startMin)}–${formatMinuteOfDay(endMin)}`,
+function DayRow({ weekday, open, onPress }: { weekday: number; open: number[]; onPress: () => void }): ReactElement {
+  return (
+    <Tappable onPress={onPress} style={styles.day}>
+      <Column fill gap="xs">
+        <FactRow label={formatWeekday(weekday)} value={describeHours(open)} />
+        <Inline gap="none" style={styles.cells}>
+          {HALF_HOURS.map((minute) => (
+            <View key={minute} style={[styles.cell, open.includes(minute) && styles.openCell]} />
+          ))}
+        </Inline>
+      </Column>
+      <Icon name="chevron-right" size="iconSmall" />
+    </Tappable>
   );
-  return spans.join(', ') || wording.closed;
 }
 
 interface WeeklyHoursProps {
@@ -32,53 +41,39 @@ interface WeeklyHoursProps {
   onChange: (slots: AvailabilitySlot[]) => void;
 }
 
-/** The grid shows one day at a time: seven columns of thumb-sized cells don't fit a phone. */
+/** The whole week at a glance. A day is edited in a sheet, since 336 thumb-sized cells don't fit a phone. */
 export function WeeklyHours({ slots, onChange }: WeeklyHoursProps): ReactElement {
-  const [day, setDay] = useState(1);
-  const open = openHalfHours(slots, day);
+  const [editedDay, setEditedDay] = useState<number>();
   const set = (days: number[], halfHours: number[]): void => onChange(withHalfHours(slots, days, halfHours));
   return (
-    <>
-      <Card icon="calendar" label={wording.week}>
-        {slots.length === 0 && <Notice tone="warning" text={wording.noHours} />}
+    <Card icon="calendar" label={wording.week}>
+      <Button variant="secondary" label={wording.officeHours} onPress={() => set(WORKING_DAYS, OFFICE_HALF_HOURS)} />
+      <Column gap="xs">
         {EVERY_DAY.map((weekday) => (
-          <FactRow key={weekday} label={formatWeekday(weekday)} value={describeDay(slots, weekday)} />
+          <DayRow
+            key={weekday}
+            weekday={weekday}
+            open={openHalfHours(slots, weekday)}
+            onPress={() => setEditedDay(weekday)}
+          />
         ))}
-        <Button variant="secondary" label={wording.officeHours} onPress={() => set(WORKING_DAYS, OFFICE_HALF_HOURS)} />
-      </Card>
-      <Card>
-        <AppText color="secondary">{wording.weekHelp}</AppText>
-        <Inline wrap gap="xs" role="radiogroup" aria-label={wording.week}>
-          {EVERY_DAY.map((weekday) => (
-            <Chip
-              key={weekday}
-              label={formatWeekday(weekday)}
-              selected={weekday === day}
-              onPress={() => setDay(weekday)}
-            />
-          ))}
-        </Inline>
-        <AppText variant="strong">{`${formatWeekday(day)} · ${describeDay(slots, day)}`}</AppText>
-        <Inline wrap gap="xs">
-          {HALF_HOURS.map((minute) => (
-            <View key={minute} style={styles.cell}>
-              <Chip
-                role="checkbox"
-                label={formatMinuteOfDay(minute)}
-                selected={open.includes(minute)}
-                onPress={() => set([day], toggled(open, minute))}
-              />
-            </View>
-          ))}
-        </Inline>
-        <Inline wrap gap="sm">
-          <Button fill variant="secondary" label={wording.copyToWeekdays} onPress={() => set(WORKING_DAYS, open)} />
-          <Button fill variant="secondary" label={wording.copyToAll} onPress={() => set(EVERY_DAY, open)} />
-          <Button fill variant="secondary" label={wording.clearDay} onPress={() => set([day], [])} />
-        </Inline>
-      </Card>
-    </>
+      </Column>
+      <AppText color="secondary">{wording.weekHelp}</AppText>
+      {editedDay !== undefined && (
+        <DayHoursSheet
+          weekday={editedDay}
+          open={openHalfHours(slots, editedDay)}
+          onChange={set}
+          onClose={() => setEditedDay(undefined)}
+        />
+      )}
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({ cell: { flexGrow: 1, minWidth: '22%' } });
+const styles = StyleSheet.create({
+  day: { flexDirection: 'row', alignItems: 'center', gap: gaps.md },
+  cells: { gap: sizes.hairline },
+  cell: { flex: 1, height: gaps.md, borderRadius: sizes.hairline, backgroundColor: colors.hairline },
+  openCell: { backgroundColor: colors.primary },
+});

@@ -28,7 +28,7 @@ export function CallActions({
           disabled={state.phase === 'requesting'}
           onPress={() => setMuted(!muted)}
         />
-        <Button variant="danger" icon="phone" label={call.hangUp} onPress={hangUp} />
+        <Button large variant="danger" icon="phone" label={call.hangUp} onPress={hangUp} />
       </>
     );
   }
@@ -42,12 +42,13 @@ export function CallActions({
         <Button variant="secondary" icon="phone" label={call.again} onPress={callAgain} />
       )}
       <Button
+        large={!mayHaveTalked}
         variant={mayHaveTalked ? 'secondary' : 'primary'}
         icon="comments"
         label={call.chatInstead}
         onPress={() => router.dismissTo(`/chat/${orderId}`)}
       />
-      {mayHaveTalked && <Button label={call.done} onPress={goBack} />}
+      {mayHaveTalked && <Button large label={call.done} onPress={goBack} />}
     </>
   );
 }

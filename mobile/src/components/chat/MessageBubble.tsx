@@ -1,7 +1,7 @@
 import type { Message } from '@home-nursing/domain';
 import type { ReactElement } from 'react';
 
-import { ProtectedImage } from '@/src/components/shared';
+import { EnlargeableImage } from '@/src/components/shared/PictureViewer';
 import { AppText } from '@/src/design-system';
 import { formatDayAndTime } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
@@ -12,9 +12,7 @@ const { chat } = words.conversations;
 
 /** A message that the server has, in a chat or in a record. */
 export function MessageBubble({ message: { sender, text, attachmentId, sentAt } }: { message: Message }): ReactElement {
-  const picture = attachmentId && (
-    <ProtectedImage resizeMode="contain" path={`/api/attachments/${attachmentId}`} label={chat.picture} />
-  );
+  const picture = attachmentId && <EnlargeableImage path={`/api/attachments/${attachmentId}`} label={chat.picture} />;
   return (
     <ChatBubble own={sender === 'nurse'} text={text} picture={picture}>
       <AppText variant="caption" color="secondary">

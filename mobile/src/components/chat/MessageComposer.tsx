@@ -10,6 +10,8 @@ import { words } from '@/src/i18n/words';
 import type { PhotoSource } from '@/src/services/photos';
 
 const { chat } = words.conversations;
+/** For the web. A phone's field does this by itself. */
+const GROWS_WITH_TEXT: object = { fieldSizing: 'content' };
 
 export function MessageComposer({ orderId }: { orderId: string }): ReactElement {
   const { text, setText, send, sendPicture, isPreparingPicture, failure } = useComposer(orderId);
@@ -25,10 +27,16 @@ export function MessageComposer({ orderId }: { orderId: string }): ReactElement 
       {failure ? <Notice tone="danger" text={describeFailure(failure)} /> : null}
       {/* Not a sheet: iOS won't present its picker while a modal is closing. */}
       {isChoosingSource && (
-        <Column gap="sm">
-          <Button variant="secondary" icon="camera" label={chat.takePhoto} onPress={() => choose('camera')} />
-          <Button variant="secondary" icon="picture-o" label={chat.choosePhoto} onPress={() => choose('library')} />
-        </Column>
+        <Inline wrap gap="sm">
+          <Button fill variant="secondary" icon="camera" label={chat.takePhoto} onPress={() => choose('camera')} />
+          <Button
+            fill
+            variant="secondary"
+            icon="picture-o"
+            label={chat.choosePhoto}
+            onPress={() => choose('library')}
+          />
+        </Inline>
       )}
       <Inline gap="sm" align="flex-end">
         <Button
@@ -48,7 +56,7 @@ export function MessageComposer({ orderId }: { orderId: string }): ReactElement 
           maxLength={LIMITS.noteLength}
           value={text}
           onChangeText={setText}
-          style={styles.input}
+          style={[styles.input, GROWS_WITH_TEXT]}
         />
         <Button iconOnly icon="send" label={chat.send} disabled={!text.trim()} onPress={send} />
       </Inline>
@@ -64,7 +72,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     maxHeight: sizes.textArea,
     padding: gaps.md,
-    borderRadius: radii.md,
+    borderRadius: radii.xl,
     borderWidth: sizes.hairline,
     borderColor: colors.outline,
     color: colors.ink,

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import { Button } from '@/src/components/shared';
 import { useUnreadCount } from '@/src/hooks/useUnreadChats';
@@ -7,14 +7,11 @@ import { words } from '@/src/i18n/words';
 
 const { chat } = words.conversations;
 
-export function OpenChatButton({
-  orderId,
-  variant,
-}: {
+interface OpenChatButtonProps extends Pick<ComponentProps<typeof Button>, 'variant' | 'large' | 'fill'> {
   orderId: string;
-  variant: 'primary' | 'secondary';
-}): ReactElement {
-  const unread = useUnreadCount(orderId);
-  const label = unread > 0 ? `${chat.open} · ${chat.unread(unread)}` : chat.open;
-  return <Button variant={variant} icon="comments" label={label} onPress={() => router.push(`/chat/${orderId}`)} />;
+}
+
+export function OpenChatButton({ orderId, ...look }: OpenChatButtonProps): ReactElement {
+  const label = chat.withUnread(chat.open, useUnreadCount(orderId));
+  return <Button {...look} icon="comments" label={label} onPress={() => router.push(`/chat/${orderId}`)} />;
 }

@@ -12,6 +12,7 @@ import { ChatBubble } from './ChatBubble';
 
 const { chat } = words.conversations;
 
+/** Sending again would meet each of these again. */
 const REASONS: Partial<Record<ErrorCode, string>> = {
   out_of_order: chat.notSentEnded,
   bad_image: chat.notSentBadImage,
@@ -38,7 +39,9 @@ export function UnsentBubble({ message: { id, text, image, refusal } }: { messag
       </AppText>
       {refusal && (
         <Inline wrap gap="sm" justify="flex-end">
-          <Button variant="secondary" label={words.common.retry} onPress={() => void settleRefused(id, 'retry')} />
+          {!REASONS[refusal] && (
+            <Button variant="secondary" label={words.common.retry} onPress={() => void settleRefused(id, 'retry')} />
+          )}
           <Button variant="secondary" label={chat.remove} onPress={() => void settleRefused(id, 'discard')} />
         </Inline>
       )}

@@ -1,13 +1,14 @@
 import { formatYuan } from '@home-nursing/domain';
 import type { ReactElement } from 'react';
 
+import { OpenChatButton } from '@/src/components/chat/OpenChatButton';
 import { Badge, Card } from '@/src/components/shared';
 import { AppText, Column, Inline } from '@/src/design-system';
 import { formatDayAndTime } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
 import type { ConsultationDetail } from '@/src/services/consultations';
 
-import { STATE_TONES } from './stateTones';
+import { CONSULTATION_TONES } from './stateTones';
 
 const wording = words.conversations.consultation;
 
@@ -23,9 +24,9 @@ function Fact({ label, value }: { label: string; value: string }): ReactElement 
 }
 
 export function ConsultationFacts({ consultation, order }: ConsultationDetail): ReactElement {
-  const { state, startedAt, summary } = consultation;
+  const { id, type, state, startedAt, summary } = consultation;
   const isCancelled = order.state === 'cancelled';
-  const tone = isCancelled ? 'danger' : STATE_TONES[state];
+  const tone = isCancelled ? 'danger' : CONSULTATION_TONES[state];
   const badge = <Badge tone={tone} label={isCancelled ? words.common.orderState.cancelled : wording.state[state]} />;
 
   return (
@@ -44,6 +45,7 @@ export function ConsultationFacts({ consultation, order }: ConsultationDetail): 
         <AppText variant="heading">{order.patientName}</AppText>
         <AppText color="secondary">{order.patientPhoneMasked}</AppText>
         {order.notes ? <AppText selectable>{order.notes}</AppText> : null}
+        {type === 'phone' && state !== 'closed' && <OpenChatButton orderId={id} variant="secondary" />}
       </Card>
       {summary && (
         <Card icon="file-text" label={wording.summary} tone="success">

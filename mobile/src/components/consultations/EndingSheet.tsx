@@ -43,6 +43,7 @@ export function EndingSheet({ id, ending, onEnded, onDismiss }: EndingSheetProps
       {waitsForMessages && <Notice tone="warning" text={consultation.unsentFirst} />}
       {failure ? <Notice tone="danger" text={problem} /> : null}
       <Button
+        large
         variant={ending === 'cancel' ? 'danger' : 'primary'}
         label={wording.confirm}
         busy={isSubmitting}

@@ -1,34 +1,37 @@
 import { CONSULTATION_STATES, type ConsultationState } from '@home-nursing/domain';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText, colors, gaps, Inline, opacities, radii, sizes } from '@/src/design-system';
+import { UnreadMark } from '@/src/components/chat/UnreadMark';
+import { Tappable } from '@/src/components/shared';
+import { AppText, colors, gaps, Inline, radii } from '@/src/design-system';
 import { words } from '@/src/i18n/words';
-import { buzz } from '@/src/utils/haptics';
+
+const { chat, consultation } = words.conversations;
 
 interface StateTabsProps {
   chosen: ConsultationState;
+  unread: Record<ConsultationState, number>;
   onChoose: (state: ConsultationState) => void;
 }
 
-export function StateTabs({ chosen, onChoose }: StateTabsProps): ReactElement {
+export function StateTabs({ chosen, unread, onChoose }: StateTabsProps): ReactElement {
   return (
     <Inline wrap role="tablist" gap="none" style={styles.track}>
       {CONSULTATION_STATES.map((state) => (
-        <Pressable
+        <Tappable
           key={state}
-          accessibilityRole="tab"
+          role="tab"
+          aria-label={chat.withUnread(consultation.state[state], unread[state])}
           aria-selected={state === chosen}
-          onPress={() => {
-            buzz('press');
-            onChoose(state);
-          }}
-          style={({ pressed }) => [styles.tab, state === chosen && styles.chosen, pressed && styles.pressed]}
+          onPress={() => onChoose(state)}
+          style={[styles.tab, state === chosen && styles.chosen]}
         >
           <AppText variant="strong" color={state === chosen ? 'onPrimary' : 'primary'}>
-            {words.conversations.consultation.state[state]}
+            {consultation.state[state]}
           </AppText>
-        </Pressable>
+          {state !== chosen && <UnreadMark count={unread[state]} />}
+        </Tappable>
       ))}
     </Inline>
   );
@@ -38,12 +41,12 @@ const styles = StyleSheet.create({
   track: { borderRadius: radii.md, backgroundColor: colors.primaryTint },
   tab: {
     flexGrow: 1,
-    minHeight: sizes.target,
+    flexDirection: 'row',
+    gap: gaps.xs,
     paddingHorizontal: gaps.sm,
     borderRadius: radii.md,
     alignItems: 'center',
     justifyContent: 'center',
   },
   chosen: { backgroundColor: colors.primary },
-  pressed: { opacity: opacities.pressed },
 });

@@ -1,8 +1,9 @@
 import { formatYuan, type EarningsPage } from '@home-nursing/domain';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, FactRow } from '@/src/components/shared';
-import { AppText } from '@/src/design-system';
+import { AppText, colors, gaps, sizes } from '@/src/design-system';
 import { words } from '@/src/i18n/words';
 import { testIds } from '@/src/testing/testIds';
 
@@ -14,10 +15,14 @@ export function TotalCard({ sums: { totalCents, monthCents } }: { sums: Earnings
       <AppText variant="display" color="money" testID={testIds.earningsTotal}>
         {formatYuan(totalCents)}
       </AppText>
-      <AppText variant="caption" color="secondary">
-        {wording.totalHelp}
-      </AppText>
-      <FactRow label={wording.thisMonth} value={formatYuan(monthCents)} />
+      <AppText color="secondary">{wording.totalHelp}</AppText>
+      <View style={styles.month}>
+        <FactRow label={wording.thisMonth} value={formatYuan(monthCents)} />
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  month: { paddingTop: gaps.sm, borderTopWidth: sizes.hairline, borderColor: colors.hairline },
+});

@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { Button } from '@/src/components/shared/Button';
@@ -16,6 +16,18 @@ export interface DateInputProps {
 
 export function DateInput({ label, mode, value, onChange }: DateInputProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
+  // Android resets its open dialog whenever a handler changes, so these two never do.
+  const latestOnChange = useRef(onChange);
+  useEffect(() => {
+    latestOnChange.current = onChange;
+  });
+  const close = useCallback(() => setOpen(false), []);
+  const pick = useCallback((_event: unknown, picked: Date) => {
+    // Android's dialog reports once and closes. The wheel of iOS reports each turn.
+    setOpen(Platform.OS === 'ios');
+    latestOnChange.current(picked);
+  }, []);
+
   const shown = mode === 'date' ? formatDate(value) : formatTime(value);
   return (
     <Column gap="xs">
@@ -30,14 +42,10 @@ export function DateInput({ label, mode, value, onChange }: DateInputProps): Rea
         <DateTimePicker
           mode={mode}
           value={value}
-          display="spinner"
+          display={Platform.OS === 'android' && mode === 'date' ? 'calendar' : 'spinner'}
           timeZoneName="Asia/Shanghai"
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, picked) => {
-            // Android's dialog reports once and closes. The wheel of iOS reports each turn.
-            setOpen(Platform.OS === 'ios');
-            onChange(picked);
-          }}
+          onDismiss={close}
+          onValueChange={pick}
         />
       )}
     </Column>

@@ -1,46 +1,21 @@
-import { latestMonths, ORDER_KINDS } from '@home-nursing/domain';
+import { latestMonths, ORDER_KINDS, type OrderKind } from '@home-nursing/domain';
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Chip } from '@/src/components/form';
 import { Button, LinkRow, Sheet } from '@/src/components/shared';
-import { AppText, colors, Column, gaps, radii, sizes, textStyles } from '@/src/design-system';
+import { AppText, colors, Column, gaps, Inline, radii, sizes, textStyles } from '@/src/design-system';
 import { formatMonth } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
 import type { RecordFilter } from '@/src/services/records';
 
 const wording = words.records.list;
 const MONTHS_OFFERED = 60;
+const ANY = 'any';
 
-interface FilterPickerProps<Value> {
-  label: string;
-  anyLabel: string;
-  options: readonly Value[];
-  describe: (value: Value) => string;
-  chosen: Value | undefined;
-  onChoose: (value: Value | undefined) => void;
-}
-
-function FilterPicker<Value extends string>(props: FilterPickerProps<Value>): ReactElement {
-  const { label, anyLabel, options, describe, chosen, onChoose } = props;
-  return (
-    <Column gap="xs">
-      <AppText variant="label">{label}</AppText>
-      <Picker<string>
-        accessibilityLabel={label}
-        selectedValue={chosen ?? 'any'}
-        onValueChange={(picked) => onChoose(options.find((option) => option === picked))}
-        style={styles.picker}
-        itemStyle={styles.item}
-      >
-        <Picker.Item label={anyLabel} value="any" />
-        {options.map((option) => (
-          <Picker.Item key={option} label={describe(option)} value={option} />
-        ))}
-      </Picker>
-    </Column>
-  );
-}
+const describeMonth = (month?: string): string => (month ? formatMonth(month) : wording.allMonths);
+const describeType = (type?: OrderKind): string => (type ? words.common.orderKind[type] : wording.allTypes);
 
 interface FilterRowProps {
   filter: RecordFilter;
@@ -50,35 +25,45 @@ interface FilterRowProps {
 export function FilterRow({ filter, onChange }: FilterRowProps): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const [months] = useState(() => latestMonths(Date.now(), MONTHS_OFFERED).reverse());
-  const monthText = filter.month ? formatMonth(filter.month) : wording.allMonths;
-  const typeText = filter.type ? words.common.orderKind[filter.type] : wording.allTypes;
   return (
     <>
       <LinkRow
         icon="filter"
         title={wording.filter}
-        detail={`${monthText} · ${typeText}`}
+        detail={`${describeMonth(filter.month)} · ${describeType(filter.type)}`}
         onPress={() => setOpen(true)}
       />
       {isOpen && (
         <Sheet title={wording.filter} onClose={() => setOpen(false)}>
-          <FilterPicker
-            label={wording.month}
-            anyLabel={wording.allMonths}
-            options={months}
-            describe={formatMonth}
-            chosen={filter.month}
-            onChoose={(month) => onChange({ ...filter, month })}
-          />
-          <FilterPicker
-            label={wording.type}
-            anyLabel={wording.allTypes}
-            options={ORDER_KINDS}
-            describe={(kind) => words.common.orderKind[kind]}
-            chosen={filter.type}
-            onChoose={(type) => onChange({ ...filter, type })}
-          />
-          <Button label={wording.show} onPress={() => setOpen(false)} />
+          <Column gap="xs">
+            <AppText variant="label">{wording.type}</AppText>
+            <Inline wrap gap="sm" role="radiogroup" aria-label={wording.type}>
+              {[undefined, ...ORDER_KINDS].map((type) => (
+                <View key={type ?? ANY} style={styles.type}>
+                  <Chip
+                    label={describeType(type)}
+                    selected={type === filter.type}
+                    onPress={() => onChange({ ...filter, type })}
+                  />
+                </View>
+              ))}
+            </Inline>
+          </Column>
+          <Column gap="xs">
+            <AppText variant="label">{wording.month}</AppText>
+            <Picker<string>
+              accessibilityLabel={wording.month}
+              selectedValue={filter.month ?? ANY}
+              onValueChange={(month) => onChange({ ...filter, month: month === ANY ? undefined : month })}
+              style={styles.picker}
+              itemStyle={styles.item}
+            >
+              {[undefined, ...months].map((month) => (
+                <Picker.Item key={month ?? ANY} label={describeMonth(month)} value={month ?? ANY} />
+              ))}
+            </Picker>
+          </Column>
+          <Button large label={wording.show} onPress={() => setOpen(false)} />
         </Sheet>
       )}
     </>
@@ -86,6 +71,7 @@ export function FilterRow({ filter, onChange }: FilterRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  type: { flexGrow: 1, minWidth: '45%' },
   picker: {
     ...textStyles.input,
     minHeight: sizes.target,

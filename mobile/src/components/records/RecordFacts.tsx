@@ -24,18 +24,25 @@ export function RecordFacts({ record: { order, earning, consultation } }: { reco
         <FactRow label={wording.patient} value={order.patientName} />
         {order.address ? <FactRow label={wording.address} value={order.address} /> : null}
         <FactRow label={wording.appointment} value={formatDayAndTime(order.requestedAt)} />
+        {consultation?.startedAt && (
+          <FactRow label={wording.started} value={formatDayAndTime(consultation.startedAt)} />
+        )}
         {order.endedAt && <FactRow label={wording.ended} value={formatDayAndTime(order.endedAt)} />}
-        <FactRow label={wording.fee} value={formatYuan(order.feeCents)} />
-        {earning && <FactRow label={wording.earning} value={common.earningState[earning.state]} />}
+        {earning && (
+          <FactRow
+            label={wording.earning}
+            value={`${formatYuan(earning.amountCents)} · ${common.earningState[earning.state]}`}
+          />
+        )}
       </Card>
       {order.notes ? (
         <Card icon="sticky-note" label={wording.notes}>
-          <AppText>{order.notes}</AppText>
+          <AppText selectable>{order.notes}</AppText>
         </Card>
       ) : null}
       {consultation?.summary ? (
         <Card icon="file-text" tone="service" label={wording.summary}>
-          <AppText>{consultation.summary}</AppText>
+          <AppText selectable>{consultation.summary}</AppText>
         </Card>
       ) : null}
     </>

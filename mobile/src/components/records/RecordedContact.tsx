@@ -1,4 +1,4 @@
-import type { CallLog, ServiceRecord } from '@home-nursing/domain';
+import { formatCallLength, type CallLog, type ServiceRecord } from '@home-nursing/domain';
 import type { ReactElement } from 'react';
 
 import { MessageBubble } from '@/src/components/chat/MessageBubble';
@@ -8,9 +8,11 @@ import { words } from '@/src/i18n/words';
 
 const wording = words.records.detail;
 
-function describeCall({ channel, connectedAt }: CallLog): string {
+function describeCall({ channel, connectedAt, endedAt }: CallLog): string {
   if (channel === 'masked_number') return wording.call.masked;
-  return connectedAt ? wording.call.connected : wording.call.unconnected;
+  if (!connectedAt) return wording.call.unconnected;
+  if (!endedAt) return wording.call.connected;
+  return `${wording.call.connected} · ${formatCallLength(Date.parse(endedAt) - Date.parse(connectedAt))}`;
 }
 
 export function RecordedContact({ record: { calls, messages } }: { record: ServiceRecord }): ReactElement {

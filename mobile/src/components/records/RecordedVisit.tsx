@@ -9,6 +9,8 @@ import { colors } from '@/src/design-system';
 import { words } from '@/src/i18n/words';
 import { recordedTimeline } from '@/src/services/outbox/visitView';
 
+import { RecordedPhotos } from './RecordedPhotos';
+
 const wording = words.records.detail;
 
 export function RecordedVisit({ record }: { record: ServiceRecord }): ReactElement {
@@ -21,21 +23,12 @@ export function RecordedVisit({ record }: { record: ServiceRecord }): ReactEleme
   return (
     <>
       <VisitTimeline acceptedAt={order.acceptedAt} items={recordedTimeline(record)} />
-      <Card icon="heartbeat" tone="service" label={wording.checklist}>
-        <AnswerList fields={order.checklist} answers={order.progress.answers} />
-      </Card>
-      {photos.length > 0 && (
-        <Card icon="camera" label={wording.photos}>
-          {photos.map(({ id, remoteUrl, width, height }, index) => (
-            <ProtectedImage
-              key={id}
-              path={remoteUrl}
-              label={wording.photo(index + 1)}
-              style={[styles.whole, { aspectRatio: width / height }]}
-            />
-          ))}
+      {Object.keys(order.progress.answers).length > 0 && (
+        <Card icon="heartbeat" tone="service" label={wording.checklist}>
+          <AnswerList fields={order.checklist} answers={order.progress.answers} />
         </Card>
       )}
+      {photos.length > 0 && <RecordedPhotos photos={photos} />}
       {signature && (
         <Card icon="pencil" label={wording.signature}>
           <ProtectedImage
@@ -52,6 +45,5 @@ export function RecordedVisit({ record }: { record: ServiceRecord }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  whole: { width: '100%', height: 'auto' },
   signature: { width: '100%', backgroundColor: colors.card },
 });

@@ -1,5 +1,8 @@
 import { inBothLanguages } from '../language';
 
+const unreadInEnglish = (count: number): string => (count === 1 ? '1 new message' : `${count} new messages`);
+const unreadInChinese = (count: number): string => `${count} 条新消息`;
+
 export const conversations = inBothLanguages(
   {
     chat: {
@@ -25,7 +28,11 @@ export const conversations = inBothLanguages(
       remove: 'Remove',
       ended: 'This order has ended, so the chat is closed.',
       notice: 'New message from a patient',
-      unread: (count: number) => (count === 1 ? '1 new message' : `${count} new messages`),
+      noticeHelp: 'Open the chat to read it.',
+      refused: 'A message was not sent',
+      view: 'View',
+      unread: unreadInEnglish,
+      withUnread: (label: string, count: number) => (count > 0 ? `${label} · ${unreadInEnglish(count)}` : label),
     },
     call: {
       title: 'Call',
@@ -35,6 +42,7 @@ export const conversations = inBothLanguages(
       mute: 'Mute',
       unmute: 'Unmute',
       hangUp: 'Hang up',
+      hangUpFirst: 'Hang up to leave this screen.',
       done: 'Done',
       dial: 'Dial again',
       status: {
@@ -134,7 +142,11 @@ export const conversations = inBothLanguages(
       remove: '删除',
       ended: '订单已结束，聊天已关闭。',
       notice: '收到患者的新消息',
-      unread: (count) => `${count} 条新消息`,
+      noticeHelp: '打开聊天即可查看。',
+      refused: '有消息未发出',
+      view: '查看',
+      unread: unreadInChinese,
+      withUnread: (label, count) => (count > 0 ? `${label} · ${unreadInChinese(count)}` : label),
     },
     call: {
       title: '通话',
@@ -144,6 +156,7 @@ export const conversations = inBothLanguages(
       mute: '静音',
       unmute: '取消静音',
       hangUp: '挂断',
+      hangUpFirst: '请先挂断再离开。',
       done: '完成',
       dial: '再次拨号',
       status: {
