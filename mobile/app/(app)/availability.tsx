@@ -7,7 +7,6 @@ import { WeeklyHours } from '@/src/components/account/WeeklyHours';
 import { AcceptingSwitch } from '@/src/components/orders/AcceptingSwitch';
 import { LoadStatus } from '@/src/components/shared';
 import { useEdits } from '@/src/hooks/useEdits';
-import { useNurse } from '@/src/hooks/useNurse';
 import { useAvailability, useAvailabilityChange } from '@/src/hooks/useWorkSettings';
 import { words } from '@/src/i18n/words';
 
@@ -15,7 +14,6 @@ const wording = words.account.availability;
 
 export default function AvailabilityScreen(): ReactElement {
   const setup = useSetupStep('availability');
-  const nurse = useNurse().data;
   const saved = useAvailability();
   const edits = useEdits(saved.data);
   const change = useAvailabilityChange();
@@ -33,7 +31,7 @@ export default function AvailabilityScreen(): ReactElement {
       <LoadStatus of={saved} />
       {hours && (
         <>
-          {nurse && <AcceptingSwitch nurse={nurse} />}
+          <AcceptingSwitch />
           <WeeklyHours slots={hours.slots} onChange={(slots) => edits.change({ slots })} />
           <ClosedDates exceptions={hours.exceptions} onChange={(exceptions) => edits.change({ exceptions })} />
         </>

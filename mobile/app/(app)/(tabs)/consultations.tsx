@@ -30,11 +30,11 @@ export default function ConsultationsScreen(): ReactElement {
         of={list}
         pull={pull}
         controls={
-            <StateTabs
-              chosen={state}
-              unread={{ waiting: unreadIn(waiting), active: unreadIn(active), closed: 0 }}
-              onChoose={choose}
-            />
+          <StateTabs
+            chosen={state}
+            unread={{ waiting: unreadIn(waiting), active: unreadIn(active), closed: 0 }}
+            onChoose={choose}
+          />
         }
         empty={<Placeholder icon="comments" title={wording.empty[state]} help={wording.emptyHelp[state]} />}
         renderItem={(item) => <ConsultationCard consultation={item} unread={unreadIn([item])} />}
