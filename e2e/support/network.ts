@@ -27,7 +27,7 @@ export async function startNetwork(serverUrl: string): Promise<Network> {
   const { hostname, port } = new URL(serverUrl);
   const requests: string[] = [];
   const faults: { pattern: RegExp; fault: Fault }[] = [];
-  const inFlight = new Set<Pick<Duplex, 'destroy'>>();
+  const inFlight = new Set<{ destroy: () => void }>();
   let isCut = false;
 
   function takeFault({ method, url = '' }: IncomingMessage): Fault | undefined {
