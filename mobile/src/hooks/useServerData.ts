@@ -53,7 +53,9 @@ export function useServerData<Data>(queryKey: string[], load: () => Promise<Data
   return useLastCopy(queryKey, useQuery({ queryKey, queryFn: load }));
 }
 
-const itemsOf = <Item>({ pages }: { pages: Page<Item>[] }): Item[] => pages.flatMap(({ items }) => items);
+function joinPages<Item>({ pages }: { pages: Page<Item>[] }): { items: Item[]; pages: number } {
+  return { items: pages.flatMap(({ items }) => items), pages: pages.length };
+}
 
 export function usePagedData<Item>(
   queryKey: string[],
@@ -64,10 +66,25 @@ export function usePagedData<Item>(
     queryFn: ({ pageParam }) => load(pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor ?? undefined,
-    select: itemsOf<Item>,
+    select: joinPages<Item>,
   });
+  // A list tells of its end only once, so the wish is kept through a refresh that is under way or that cancels it.
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const key = queryKey.join('/');
+  const [reached, setReached] = useState<{ key: string; pages: number }>();
+  const pages = data?.pages ?? 0;
+  const isWanted = reached?.key === key && reached.pages === pages && hasNextPage && !isFetching && !isError;
+  useEffect(() => void (isWanted && fetchNextPage()), [isWanted, pages, fetchNextPage]);
   return {
-    ...useLastCopy(queryKey, query),
-    loadMore: () => void (query.hasNextPage && !query.isFetching && query.fetchNextPage()),
+    ...useLastCopy(queryKey, {
+      data: data?.items,
+      dataUpdatedAt: query.dataUpdatedAt,
+      error: query.error,
+      refetch: query.refetch,
+    }),
+    loadMore: () => {
+      setReached({ key, pages });
+      if (isError && hasNextPage && !isFetching) void fetchNextPage();
+    },
   };
 }

@@ -51,6 +51,7 @@ export default function OrderHallScreen(): ReactElement {
           data={shown.data}
           renderItem={renderOffer}
           onEndReached={offers.loadMore}
+          onEndReachedThreshold={2}
           contentContainerStyle={screenBody}
           ListHeaderComponent={
             <Column>

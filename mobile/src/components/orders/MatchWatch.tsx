@@ -1,50 +1,51 @@
-import type { Offer } from '@home-nursing/domain';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { keepHallLive } from '@/src/services/liveHall';
-import { myVisits, onCancelledByOperator } from '@/src/services/outbox/myVisits';
+import { onCancelledByOperator } from '@/src/services/outbox/myVisits';
+import { onNoticePosted, postNotice, type PhoneNotice } from '@/src/services/push/notifier';
 import { createLocalPush } from '@/src/services/push/pushService';
 import { createObservable, type Observable, type Unsubscribe } from '@/src/utils/observable';
 
 import { cancellationNotice, matchNotice } from './describeOffer';
-import { matchNotifier } from './matchNotifier';
+import { phoneNotifier } from './phoneNotifier';
 
-function openNotice(orderId?: string): void {
-  if (!orderId) return router.dismissTo('/');
-  const isHers = myVisits.get()?.some(({ order }) => order.id === orderId);
-  router.push(isHers ? `/visit/${orderId}` : `/order/${orderId}`);
-}
-
-function tellOfOrders(path: Observable<string>): Unsubscribe {
-  const push = createLocalPush(matchNotifier, openNotice);
-  const untold: Offer[] = [];
-  function tellMatches(): void {
+function showNotices(screen: Observable<string>): Unsubscribe {
+  function open(path: PhoneNotice['path']): void {
+    if (path === screen.get()) return;
+    if (path !== '/') return router.push(path);
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate(path);
+  }
+  const push = createLocalPush(phoneNotifier, open);
+  const unshown: PhoneNotice[] = [];
+  function showUnshown(): void {
     // The patient holds the phone while signing, and must see nothing of other orders or fees.
-    if (untold.length > 0 && !path.get().endsWith('/sign')) push.showLocal(matchNotice(untold.splice(0)));
+    if (!screen.get().endsWith('/sign')) unshown.splice(0).forEach(push.showLocal);
   }
   const subscriptions = [
     push.register(),
-    push.onMatch((offers) => {
-      untold.push(...offers);
-      tellMatches();
-    }),
-    path.subscribe(tellMatches),
+    push.onMatch((offers) => postNotice(matchNotice(offers))),
     onCancelledByOperator((order) => {
-      const isInView = AppState.currentState === 'active' && path.get().startsWith(`/visit/${order.id}`);
-      if (!isInView) push.showLocal(cancellationNotice(order));
+      const notice = cancellationNotice(order);
+      if (AppState.currentState !== 'active' || screen.get() !== notice.path) postNotice(notice);
     }),
+    onNoticePosted((notice) => {
+      unshown.push(notice);
+      showUnshown();
+    }),
+    screen.subscribe(showUnshown),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 
-/** Keeps the hall live, and tells her on every screen of new matches and of visits that the operator cancelled. */
+/** Keeps the hall live, and shows every notice: new matches, visits that the operator cancelled, and messages. */
 export function MatchWatch(): null {
   const pathname = usePathname();
-  const [path] = useState(() => createObservable(pathname));
-  useEffect(() => path.set(pathname), [path, pathname]);
-  useEffect(() => tellOfOrders(path), [path]);
+  const [screen] = useState(() => createObservable(pathname));
+  useEffect(() => screen.set(pathname), [screen, pathname]);
+  useEffect(() => showNotices(screen), [screen]);
   useEffect(() => keepHallLive(), []);
   return null;
 }

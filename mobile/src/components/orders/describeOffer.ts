@@ -3,7 +3,7 @@ import { formatYuan, type Clash, type Offer, type Order } from '@home-nursing/do
 import type { IconName } from '@/src/design-system';
 import { formatDay, formatDayAndTime, formatTimeSpan } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
-import type { OrderNotice } from '@/src/services/push/notifier';
+import type { PhoneNotice } from '@/src/services/push/notifier';
 
 const { hall } = words;
 const joined = (parts: (string | null)[]): string => parts.filter(Boolean).join(' · ');
@@ -29,19 +29,18 @@ export function describeClash(clash: Clash): string {
   return hall.overlap(clash.itemName, describeTime(clash));
 }
 
-export function matchNotice(offers: Offer[]): OrderNotice {
+export function matchNotice(offers: Offer[]): PhoneNotice {
   const title = hall.notice.title(offers.length);
   const [first] = offers;
-  if (!first || offers.length > 1) return { title, body: joined([...new Set(offers.map(({ itemName }) => itemName))]) };
+  if (!first || offers.length > 1) {
+    return { kind: 'match', title, body: joined([...new Set(offers.map(({ itemName }) => itemName))]), path: '/' };
+  }
   const { id, itemName, requestedAt, district, feeCents } = first;
-  return {
-    title,
-    body: joined([itemName, formatDayAndTime(requestedAt), district, formatYuan(feeCents)]),
-    orderId: id,
-  };
+  const body = joined([itemName, formatDayAndTime(requestedAt), district, formatYuan(feeCents)]);
+  return { kind: 'match', title, body, path: `/order/${id}` };
 }
 
-export function cancellationNotice({ id, itemName, requestedAt }: Order): OrderNotice {
+export function cancellationNotice({ id, itemName, requestedAt }: Order): PhoneNotice {
   const body = joined([itemName, formatDayAndTime(requestedAt)]);
-  return { title: hall.notice.cancelled, body, orderId: id, isCancellation: true };
+  return { kind: 'cancellation', title: hall.notice.cancelled, body, path: `/visit/${id}` };
 }

@@ -50,7 +50,7 @@ export const hall = inBothLanguages(
       unanswered: 'If your tap did get through, the order will be under Visits or Consultations.',
     },
     notice: {
-      channel: 'Orders',
+      channel: { match: 'New orders', cancellation: 'Cancelled visits', message: 'Messages' },
       cancelled: 'The operator cancelled a visit',
       title: (count: number): string => (count === 1 ? 'New order' : `${count} new orders`),
       view: 'View',
@@ -108,7 +108,7 @@ export const hall = inBothLanguages(
       unanswered: '如果刚才已接单成功，订单会出现在“上门”或“咨询”中。',
     },
     notice: {
-      channel: '订单',
+      channel: { match: '新订单', cancellation: '订单取消', message: '消息' },
       cancelled: '平台取消了一次上门',
       title: (count) => (count === 1 ? '新订单' : `${count} 个新订单`),
       view: '查看',

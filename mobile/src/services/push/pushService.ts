@@ -8,7 +8,7 @@ import { fetchOffers } from '@/src/services/offers';
 import { realtime } from '@/src/services/realtime';
 import { createObservable, type Unsubscribe } from '@/src/utils/observable';
 
-import type { OrderNotice, Notifier } from './notifier';
+import type { PhoneNotice, Notifier } from './notifier';
 
 const BURST_MS = 400;
 
@@ -17,7 +17,7 @@ export interface PushService {
   register: () => Unsubscribe;
   /** Tells of each match once. Those that arrive together come in one call. */
   onMatch: (handler: (offers: Offer[]) => void) => Unsubscribe;
-  showLocal: (notice: OrderNotice) => void;
+  showLocal: (notice: PhoneNotice) => void;
 }
 
 async function fetchAllOffers(cursor?: string): Promise<Offer[]> {
@@ -32,7 +32,7 @@ function waitOutBurst(): Promise<void> {
 }
 
 /** Push without a vendor: the socket's matches become notices on this phone. Make one for each sign-in. */
-export function createLocalPush(notifier: Notifier, onOpen: (orderId?: string) => void): PushService {
+export function createLocalPush(notifier: Notifier, onOpen: (path: PhoneNotice['path']) => void): PushService {
   const matches = createObservable<Offer[]>([]);
   const known = new Set<string>();
   const burst: Offer[] = [];

@@ -2,9 +2,14 @@ import type { NotificationResponse } from 'expo-notifications';
 
 import { words } from '@/src/i18n/words';
 
-import type { Notifier } from './notifier';
+import type { Notifier, PhoneNotice } from './notifier';
 
-const CHANNEL = 'matches';
+/** Android lets her silence each of these on its own. */
+const CHANNELS: Record<PhoneNotice['kind'], string> = {
+  match: 'matches',
+  cancellation: 'cancellations',
+  message: 'messages',
+};
 
 /** The phone's own notifications. The library loads on first use, to keep it out of the start-up. */
 export const systemNotifier: Notifier = {
@@ -19,16 +24,17 @@ export const systemNotifier: Notifier = {
       }),
     });
     // Android asks for the permission only once a channel exists.
-    await system.setNotificationChannelAsync(CHANNEL, {
-      name: words.hall.notice.channel,
-      importance: system.AndroidImportance.HIGH,
-    });
+    for (const [kind, channel] of Object.entries(CHANNELS)) {
+      await system.setNotificationChannelAsync(channel, {
+        name: words.hall.notice.channel[kind as PhoneNotice['kind']],
+        importance: system.AndroidImportance.HIGH,
+      });
+    }
 
     function open(response: NotificationResponse | null): void {
       if (!response) return;
       system.clearLastNotificationResponse();
-      const orderId = response.notification.request.content.data?.orderId;
-      onOpen(typeof orderId === 'string' ? orderId : undefined);
+      onOpen((response.notification.request.content.data?.path as PhoneNotice['path'] | undefined) ?? '/');
     }
     open(system.getLastNotificationResponse());
     await system.requestPermissionsAsync();
@@ -36,12 +42,12 @@ export const systemNotifier: Notifier = {
     return () => taps.remove();
   },
 
-  async show({ title, body, orderId }) {
+  async show({ kind, title, body, path }) {
     const system = await import('expo-notifications');
     await system.scheduleNotificationAsync({
-      identifier: orderId ?? CHANNEL,
-      content: { title, body, sound: true, data: orderId ? { orderId } : {} },
-      trigger: { channelId: CHANNEL },
+      identifier: path,
+      content: { title, body, sound: true, data: { path } },
+      trigger: { channelId: CHANNELS[kind] },
     });
   },
 };

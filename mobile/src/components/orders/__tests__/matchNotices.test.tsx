@@ -10,7 +10,7 @@ test('a match becomes one notification without patient details, and a tap opens 
   const { id } = await backend.placeOrder();
   await waitFor(() => expect(notifications.shown).toHaveLength(1));
   const [notice] = notifications.shown;
-  expect(notice.content).toMatchObject({ title: 'New order', data: { orderId: id } });
+  expect(notice.content).toMatchObject({ title: 'New order', data: { path: `/order/${id}` } });
   expect(JSON.stringify(notice)).not.toMatch(/Sample Patient|Sample Road|Ring twice|13912345678/);
 
   await notifications.tap(notice);

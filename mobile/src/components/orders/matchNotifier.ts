@@ -1,1 +1,0 @@
-export { systemNotifier as matchNotifier } from '@/src/services/push/systemNotifier';

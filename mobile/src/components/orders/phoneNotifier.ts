@@ -1,0 +1,1 @@
+export { systemNotifier as phoneNotifier } from '@/src/services/push/systemNotifier';
