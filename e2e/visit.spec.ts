@@ -13,7 +13,6 @@ test('Arrive geofence', async ({ backend, openApp }) => {
   const { id } = await backend.orderAfter('depart', nurse);
   const { page } = await openApp({ nurse, path: `/visit/${id}`, position: northOfDoor(2000) });
   await expect(page.getByText('2.0 km to the address')).toBeVisible();
-  await expectAccessibleAtAllSizes(page);
 
   await button(page, 'Arrive').click();
   await expect(page.getByText('You are 2.0 km from the address')).toBeVisible();
@@ -38,6 +37,7 @@ test('a double tap takes one step, and Arrive passes at 299 m but not at 301 m',
   const { id } = await backend.orderAfter('accept', nurse);
   const { page, moveTo } = await openApp({ nurse, path: `/visit/${id}`, position: northOfDoor(301) });
 
+  await expect(button(page, 'Confirmed')).toBeEnabled();
   await button(page, 'Confirmed').dblclick({ delay: 60 });
   await expect(button(page, 'Depart')).toBeEnabled();
   await expect.poll(() => stateOf(nurse, id)).toBe('contacted');
@@ -67,6 +67,7 @@ test('without the location permission, Arrive needs a note and is flagged', asyn
 
   await button(page, 'Arrive').click();
   await expect(page.getByText('Your phone found no position.')).toBeVisible();
+  await expectAccessibleAtAllSizes(page);
   await page.getByRole('textbox', { name: 'Note' }).fill('At the door');
   await button(page, 'Override and arrive').click();
   await expect.poll(() => stateOf(nurse, id)).toBe('arrived');
@@ -85,12 +86,16 @@ test("one visit is under way at a time, and Can't finish frees her for the next"
 
   await page.goto(`/visit/${second.id}`);
   await button(page, 'Depart').click();
+  await expect(page.getByText('Another visit is under way')).toBeVisible();
+  await expectAccessibleAtAllSizes(page);
   await button(page, 'Open that visit').click();
   await button(page, 'Help').click();
   await button(page, "Can't finish this visit").click();
   await page.getByRole('radio', { name: "I don't feel safe" }).click();
   await button(page, 'End this visit').click();
   await expect(page.getByText('Visit not finished')).toBeVisible();
+  await expect(button(page, 'Back to my visits')).toBeEnabled();
+  await expectAccessibleAtAllSizes(page);
   await expect.poll(async () => (await recordOf(nurse, first.id)).incidents).toMatchObject([{ kind: 'cannot_finish' }]);
 
   await page.goBack();
@@ -112,6 +117,7 @@ test('a new time that clashes keeps the old one, and a free one moves the visit'
   await page.getByLabel('New time', { exact: true }).fill('14:10');
   await button(page, 'Save').click();
   await expect(page.getByText('That time overlaps another of your visits.')).toBeVisible();
+  expect(Date.parse((await recordOf(nurse, id)).order.requestedAt)).toBe(Date.parse(chinaTimeIn(2, '09:00')));
 
   await page.getByLabel('New time', { exact: true }).fill('17:00');
   await button(page, 'Save').click();

@@ -20,7 +20,7 @@ export async function jpegFile(width = 2400, height = 1800): Promise<PickedFile>
   return { name: `${width}x${height}.jpg`, mimeType: 'image/jpeg', buffer };
 }
 
-export async function addPhotos(page: Page, files: PickedFile[], button = 'Choose photos'): Promise<void> {
+export async function addPhotos(page: Page, files: PickedFile[] | string[], button = 'Choose photos'): Promise<void> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, button)]);
   await chooser.setFiles(files);
 }

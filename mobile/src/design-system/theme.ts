@@ -17,6 +17,8 @@ export const colors = {
   onPrimary: '#FFFFFF',
   money: '#166534',
   danger: '#991B1B',
+  /** An area on a map, through which the map still shows. */
+  zone: 'rgba(34, 197, 94, 0.18)',
   scrim: 'rgba(15, 31, 51, 0.5)',
   clear: 'transparent',
 } as const;
@@ -75,6 +77,7 @@ export const sizes = {
   disc: 32,
   discLarge: 64,
   checkbox: 26,
+  numberBox: 76,
   thumbnail: 88,
   textArea: 96,
   /** The narrowest that a column of text gets before its row wraps. */

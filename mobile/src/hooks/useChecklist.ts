@@ -21,7 +21,7 @@ export interface ChecklistDraft {
   failure: unknown;
 }
 
-/** The checklist as she types it. It joins the record when she asks, leaves the screen, or can't finish. */
+/** The checklist as she types it. It joins the record when she moves on, or its screen closes for any reason. */
 export function useChecklist({ order, progress, cancelledByOperator }: VisitView): ChecklistDraft {
   const nurseId = useNurseId();
   const { value, isLoading, setValue, failure } = useDraft<TypedAnswers>(order.id, 'checklist');
@@ -40,10 +40,9 @@ export function useChecklist({ order, progress, cancelledByOperator }: VisitView
     recordUnasked.current = () => void record().catch((error: unknown) => logError('checklist not recorded', error));
   });
   useEffect(() => () => recordUnasked.current?.(), []);
-  const isCutShort = !isLoading && (progress.cannotFinish || cancelledByOperator);
   useEffect(() => {
-    if (isCutShort) recordUnasked.current?.();
-  }, [isCutShort]);
+    if (cancelledByOperator && !isLoading) recordUnasked.current?.();
+  }, [cancelledByOperator, isLoading]);
 
   return {
     isLoading,

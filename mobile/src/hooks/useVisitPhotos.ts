@@ -4,9 +4,9 @@ import { useCallback, useEffect, useState } from 'react';
 import { useNurseId } from '@/src/context/NurseContext';
 import { describeFailure } from '@/src/i18n/failures';
 import { care } from '@/src/i18n/wording/care';
-import { CareRefusal, pickVisitPhotos, recordCare, recoverVisitPhotos } from '@/src/services/care';
+import { addVisitPhoto, CareRefusal, pickVisitPhotos, recordCare, recoverVisitPhotos } from '@/src/services/care';
 import type { VisitView } from '@/src/services/outbox/visitView';
-import { compressPhoto, type PhotoSource, type PickedPhoto } from '@/src/services/photos';
+import type { PhotoSource, PickedPhoto } from '@/src/services/photos';
 import { buzz } from '@/src/utils/haptics';
 
 export interface VisitPhotos {
@@ -31,11 +31,7 @@ export function useVisitPhotos({ order: { id: orderId }, photos }: VisitView): V
     async (picked: PickedPhoto[]) => {
       setBatchesSaving((count) => count + 1);
       // One at a time, so that a bad file costs no other, and only one full-size picture is in memory.
-      for (const photo of picked) {
-        await compressPhoto(photo)
-          .then((uri) => recordCare(nurseId, orderId, { type: 'photo', uri }))
-          .catch(report);
-      }
+      for (const photo of picked) await addVisitPhoto(nurseId, orderId, photo).catch(report);
       setBatchesSaving((count) => count - 1);
     },
     [nurseId, orderId, report],

@@ -1,10 +1,11 @@
 import type { ApiError, Signer, VisitProgress } from '@home-nursing/domain';
 
-import { freshFix } from './location/position';
+import { preciseFix } from './location/position';
 import { recordOnVisit } from './outbox/phoneOutbox';
 import type { StepContent, VisitEntry } from './outbox/recorder';
-import { pickPhotos, recoverPhotos, type PhotoSource, type PickedPhoto } from './photos';
+import { compressPhoto, pickPhotos, recoverPhotos, type PhotoSource, type PickedPhoto } from './photos';
 import { readDraft, removeDraft, writeDraft } from './store/drafts';
+import { discardTemporary } from './temporaryFiles';
 
 /** Marks the visit that opened the camera, so that a recovered photo can never join another patient's record. */
 const PICKING_DRAFT = 'picking-photos';
@@ -20,7 +21,7 @@ export class CareRefusal extends Error {
 }
 
 export function stepHere(content: StepContent): VisitEntry {
-  return { type: 'step', fix: freshFix(), ...content };
+  return { type: 'step', fix: preciseFix(), ...content };
 }
 
 /** Rejects with a `CareRefusal` or a `StoreFailure`. */
@@ -43,6 +44,11 @@ export async function completeVisit(
     orderId,
     stepHere({ step: 'complete', payload: { signatureId: signatureIds.at(-1), signer } }),
   );
+}
+
+export async function addVisitPhoto(nurseId: string, orderId: string, picked: PickedPhoto): Promise<void> {
+  const uri = await compressPhoto(picked);
+  await recordCare(nurseId, orderId, { type: 'photo', uri }).finally(() => discardTemporary(uri));
 }
 
 export async function pickVisitPhotos(

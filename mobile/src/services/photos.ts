@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { PhotoFailure } from './photoFailure';
+import { discardTemporary } from './temporaryFiles';
 
 export type PhotoSource = 'camera' | 'library';
 export type PickedPhoto = Pick<ImagePicker.ImagePickerAsset, 'uri' | 'fileSize'>;
@@ -22,14 +23,14 @@ export async function pickPhotos(source: PhotoSource, limit = 1): Promise<Picked
           allowsMultipleSelection: limit > 1,
           selectionLimit: limit,
         });
-  const { assets } = await picking.catch(() => {
-    throw new PhotoFailure('badImage');
+  const { assets } = await picking.catch(({ code }: { code?: string }) => {
+    // Before Android 10, the camera asks for storage as well.
+    throw new PhotoFailure(code === 'ERR_USER_REJECTED_PERMISSIONS' ? 'cameraDenied' : 'badImage');
   });
   return assets ?? [];
 }
 
-/** Gives the temporary URI of an upright JPEG, no larger than the limit and without metadata. */
-export async function compressPhoto({ uri, fileSize = 0 }: PickedPhoto): Promise<string> {
+async function redraw({ uri, fileSize = 0 }: PickedPhoto): Promise<string> {
   if (fileSize > LIMITS.uploadBytes) throw new PhotoFailure('tooLarge');
   // The picker's own width and height can ignore the EXIF turn, so the decoded picture is measured.
   const context = ImageManipulator.manipulate(uri);
@@ -44,6 +45,14 @@ export async function compressPhoto({ uri, fileSize = 0 }: PickedPhoto): Promise
   const saved = await fitted.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   new Set([context, upright, fitted]).forEach((native) => native.release());
   return saved.uri;
+}
+
+/**
+ * Gives the temporary URI of an upright JPEG, no larger than the limit and without metadata.
+ * The picker's own copy, which may hold the patient's position, is deleted.
+ */
+export function compressPhoto(picked: PickedPhoto): Promise<string> {
+  return redraw(picked).finally(() => discardTemporary(picked.uri));
 }
 
 /** Android may close the app while its camera is open, and hands over the picture at the next start. */

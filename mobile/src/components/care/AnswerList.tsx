@@ -1,7 +1,8 @@
 import { readAnswer, type Answers, type ChecklistField } from '@home-nursing/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { AppText, Column, Inline } from '@/src/design-system';
+import { AppText, Column, Icon, Inline } from '@/src/design-system';
 import { care } from '@/src/i18n/wording/care';
 
 import { formatAnswer } from './answerText';
@@ -16,12 +17,18 @@ export function AnswerList({ fields, answers }: { fields: readonly ChecklistFiel
   return (
     <Column gap="sm">
       {rows.map(({ field, value, alarming }) => (
-        <Inline key={field.key} wrap gap="xs" justify="space-between">
+        <Inline key={field.key} wrap={value !== true} gap="sm" justify="space-between">
           <AppText color="secondary">{field.label}</AppText>
-          <AppText variant="strong" color={alarming ? 'danger' : 'ink'}>
-            {formatAnswer(field, value)}
-            {alarming && ` · ${care.alarmingMark}`}
-          </AppText>
+          {typeof value === 'boolean' ? (
+            <View accessible role="img" aria-label={care.done}>
+              <Icon name="check-circle" tone="success" />
+            </View>
+          ) : (
+            <AppText variant="strong" color={alarming ? 'danger' : 'ink'}>
+              {formatAnswer(field, value)}
+              {alarming && ` · ${care.alarmingMark}`}
+            </AppText>
+          )}
         </Inline>
       ))}
     </Column>

@@ -1,32 +1,34 @@
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View, type ScrollView } from 'react-native';
 
-import { Button, Notice, ScreenFrame } from '@/src/components/shared';
+import { Notice } from '@/src/components/shared';
+import { UploadSummary } from '@/src/components/uploads/UploadSummary';
+import { LocationNotice } from '@/src/components/visit/LocationNotice';
+import { NextStepButton } from '@/src/components/visit/NextStepButton';
+import { PatientCard, PatientNotes } from '@/src/components/visit/PatientCard';
+import { StageCard } from '@/src/components/visit/StageCard';
+import { VisitFrame } from '@/src/components/visit/VisitFrame';
+import { VisitTimeline } from '@/src/components/visit/VisitTimeline';
 import { AppText, Column } from '@/src/design-system';
 import { useChecklist } from '@/src/hooks/useChecklist';
 import { useVisitPhotos } from '@/src/hooks/useVisitPhotos';
 import { describeFailure } from '@/src/i18n/failures';
-import { care } from '@/src/i18n/wording/care';
+import { words } from '@/src/i18n/words';
 import type { VisitView } from '@/src/services/outbox/visitView';
-import { testIds } from '@/src/testing/testIds';
 import { buzz } from '@/src/utils/haptics';
 
 import { ChecklistCard } from './ChecklistCard';
+import { ChecklistProgress } from './ChecklistProgress';
 import { PhotosCard } from './PhotosCard';
 
-interface CareScreenProps {
-  visit: VisitView;
-  headerAction?: ReactNode;
-  above?: ReactNode;
-  below?: ReactNode;
-}
+const { care } = words;
 
 /** More would push the checklist off a small screen. Each field also says so for itself. */
 const MOST_NAMED = 3;
 
 /** A visit while it is in service: the checklist, the photos, and the way to the signature. */
-export function CareScreen({ visit, headerAction, above, below }: CareScreenProps): ReactElement {
+export function CareScreen({ visit }: { visit: VisitView }): ReactElement {
   const { order } = visit;
   const checklist = useChecklist(visit);
   const photoActions = useVisitPhotos(visit);
@@ -41,6 +43,7 @@ export function CareScreen({ visit, headerAction, above, below }: CareScreenProp
     ({ key }) => missingKeys.includes(key) || problems.some((problem) => problem.key === key),
   );
   const neededLabels = needed.slice(0, MOST_NAMED).map(({ label }) => label);
+  const required = order.checklist.filter((field) => field.required).length;
   const failure = recordFailure ?? checklist.failure;
 
   function jumpTo(key: string): void {
@@ -62,16 +65,16 @@ export function CareScreen({ visit, headerAction, above, below }: CareScreenProp
   const footer = (
     <>
       {failure ? <Notice tone="danger" text={describeFailure(failure)} /> : null}
-      {insist && needed.length > 0 && (
+      {insist && needed.length > 0 ? (
         <AppText role="alert" variant="label" color="danger">
           {care.stillNeeded(neededLabels, needed.length - MOST_NAMED)}
         </AppText>
+      ) : (
+        <ChecklistProgress done={required - missingKeys.length} total={required} />
       )}
-      <Button
-        large
+      <NextStepButton
         icon="pencil"
         label={care.getSignature}
-        testID={testIds.nextStep}
         busy={checklist.isLoading || photoActions.isSaving}
         onPress={getSignature}
       />
@@ -79,17 +82,11 @@ export function CareScreen({ visit, headerAction, above, below }: CareScreenProp
   );
 
   return (
-    <ScreenFrame
-      back
-      title={order.patientName}
-      subtitle={order.itemName}
-      action={headerAction}
-      scrollRef={scroller}
-      footer={footer}
-    >
+    <VisitFrame visit={visit} scrollRef={scroller} footer={footer}>
       <View ref={content} collapsable={false}>
         <Column gap="lg">
-          {above}
+          {visit.cancelledByOperator && <Notice tone="danger" text={words.visit.outcome.careGiven} />}
+          <StageCard state="in_service">{order.notes ? <PatientNotes notes={order.notes} /> : null}</StageCard>
           {!checklist.isLoading && (
             <ChecklistCard
               fields={order.checklist}
@@ -99,9 +96,12 @@ export function CareScreen({ visit, headerAction, above, below }: CareScreenProp
             />
           )}
           <PhotosCard photos={visit.photos} actions={photoActions} />
-          {below}
+          <LocationNotice isUnderWay={visit.underWay} />
+          <PatientCard hidesNotes order={order} />
+          <UploadSummary orderId={order.id} />
+          <VisitTimeline acceptedAt={order.acceptedAt} items={visit.timeline} />
         </Column>
       </View>
-    </ScreenFrame>
+    </VisitFrame>
   );
 }

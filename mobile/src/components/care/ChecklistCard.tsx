@@ -1,12 +1,14 @@
 import type { ChecklistField } from '@home-nursing/domain';
 import { useState, type ReactElement } from 'react';
-import { View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
-import { Badge, Card } from '@/src/components/shared';
+import { Card } from '@/src/components/shared';
+import { colors, gaps, sizes } from '@/src/design-system';
 import type { ChecklistDraft } from '@/src/hooks/useChecklist';
 import { care } from '@/src/i18n/wording/care';
 
-import { ChecklistRow, PRESSURES, type KeypadLink } from './ChecklistRow';
+import { ChecklistRow } from './ChecklistRow';
+import { numberBoxesOf, type KeypadLink } from './MeasurementRow';
 
 interface ChecklistCardProps {
   fields: readonly ChecklistField[];
@@ -18,16 +20,9 @@ interface ChecklistCardProps {
 
 const boxName = ({ key }: ChecklistField, part = ''): string => `${key} ${part}`;
 
-function numberBoxesOf(field: ChecklistField): string[] {
-  if (field.type === 'bloodPressure') return PRESSURES.map((part) => boxName(field, part));
-  return ['step', 'choice', 'text'].includes(field.type) ? [] : [boxName(field)];
-}
-
 export function ChecklistCard({ fields, checklist, insist, onRow }: ChecklistCardProps): ReactElement {
   const [boxes] = useState(() => new Map<string, TextInput | null>());
-  const boxOrder = fields.flatMap(numberBoxesOf);
-  const total = fields.filter(({ required }) => required).length;
-  const missing = checklist.reading.missingKeys.length;
+  const boxOrder = fields.flatMap((field) => numberBoxesOf(field).map((part) => boxName(field, part)));
 
   function linkKeypad(field: ChecklistField, part?: string): KeypadLink {
     const name = boxName(field, part);
@@ -41,13 +36,9 @@ export function ChecklistCard({ fields, checklist, insist, onRow }: ChecklistCar
   }
 
   return (
-    <Card
-      icon="list-ul"
-      label={care.checklist}
-      aside={<Badge tone={missing === 0 ? 'success' : 'neutral'} label={care.progress(total - missing, total)} />}
-    >
+    <Card icon="list-ul" label={care.checklist}>
       {fields.map((field) => (
-        <View key={field.key} ref={(row) => onRow(field.key, row)} collapsable={false}>
+        <View key={field.key} ref={(row) => onRow(field.key, row)} collapsable={false} style={styles.row}>
           <ChecklistRow
             field={field}
             typed={checklist.typed[field.key]}
@@ -60,3 +51,7 @@ export function ChecklistCard({ fields, checklist, insist, onRow }: ChecklistCar
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingTop: gaps.sm, borderTopWidth: sizes.hairline, borderColor: colors.hairline },
+});

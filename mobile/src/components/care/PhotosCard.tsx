@@ -2,7 +2,8 @@ import { LIMITS } from '@home-nursing/domain';
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet, type ImageStyle } from 'react-native';
 
-import { Badge, Button, Card, Notice, ProtectedImage, Sheet, Tappable } from '@/src/components/shared';
+import { Badge, Button, Card, Notice, ProtectedImage, Tappable } from '@/src/components/shared';
+import { PictureViewer } from '@/src/components/shared/PictureViewer';
 import { SyncMark } from '@/src/components/uploads/SyncMark';
 import { AppText, colors, Column, Inline, radii, sizes } from '@/src/design-system';
 import { useKeptImage } from '@/src/hooks/useKeptImage';
@@ -61,10 +62,14 @@ export function PhotosCard({ photos, actions }: { photos: VisitImage[]; actions:
         <Button {...adding} icon="image" label={care.choosePhotos} onPress={() => actions.add('library')} />
       </Inline>
       {open && (
-        <Sheet title={`${nameOf(open)} · ${formatTime(open.at)}`} onClose={() => setOpenId(null)}>
-          <Picture photo={open} label={nameOf(open)} resizeMode="contain" style={styles.preview} />
-          <Button variant="danger" icon="trash" label={care.removePhoto} onPress={() => actions.remove(open.id)} />
-        </Sheet>
+        <PictureViewer
+          title={`${nameOf(open)} · ${formatTime(open.at)}`}
+          onClose={() => setOpenId(null)}
+          renderPicture={(look) => <Picture photo={open} label={nameOf(open)} {...look} />}
+          footer={
+            <Button variant="danger" icon="trash" label={care.removePhoto} onPress={() => actions.remove(open.id)} />
+          }
+        />
       )}
     </Card>
   );
@@ -78,5 +83,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     backgroundColor: colors.sunken,
   },
-  preview: { width: '100%', height: 'auto', aspectRatio: 1, borderRadius: radii.sm, backgroundColor: colors.sunken },
 });

@@ -1,98 +1,100 @@
+import type { Signer } from '@home-nursing/domain';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
 
-import { Button, Card, Notice, ScreenFrame } from '@/src/components/shared';
+import { Chip } from '@/src/components/form';
+import { Button, Notice } from '@/src/components/shared';
+import { NextStepButton } from '@/src/components/visit/NextStepButton';
+import { VisitFrame } from '@/src/components/visit/VisitFrame';
 import { useNurseId } from '@/src/context/NurseContext';
-import { AppText } from '@/src/design-system';
+import { Inline } from '@/src/design-system';
 import { useDraft } from '@/src/hooks/useDraft';
-import { describeFailure } from '@/src/i18n/failures';
+import { useRecorder } from '@/src/hooks/useRecorder';
 import { care } from '@/src/i18n/wording/care';
 import { completeVisit } from '@/src/services/care';
 import type { VisitView } from '@/src/services/outbox/visitView';
 import { buzz } from '@/src/utils/haptics';
 
-import { AnswerList } from './AnswerList';
+import { CareSummary } from './CareSummary';
 import { SignaturePad, type SignaturePadHandle } from './SignaturePad';
-import { SignerCard, type SignerChoice } from './SignerCard';
+import { isNamed, SignerSheet } from './SignerSheet';
+
+interface SignerChoice extends Signer {
+  isPatient: boolean;
+}
 
 const THE_PATIENT: SignerChoice = { isPatient: true, name: '', relationship: '' };
+const INK_PROBLEMS = { blank: care.signatureRequired, too_small: care.signatureTooSmall };
 
 /** The phone is in the patient's hands here, so it shows this visit's care and nothing else. */
-export function SigningScreen({ visit: { order, progress, photos } }: { visit: VisitView }): ReactElement {
+export function SigningScreen({ visit }: { visit: VisitView }): ReactElement {
+  const { order } = visit;
   const nurseId = useNurseId();
+  const { isBusy, problem, attempt } = useRecorder(order.id);
   const draft = useDraft<SignerChoice>(order.id, 'signer');
-  const choice = draft.value ?? THE_PATIENT;
   const pad = useRef<SignaturePadHandle>(null);
-  const scroller = useRef<ScrollView>(null);
-  const [insist, setInsist] = useState(false);
-  const [isBusy, setBusy] = useState(false);
-  const [error, setError] = useState<string | null>(null);
-  const [isErrorStale, setErrorStale] = useState(false);
-  const forgetError = useCallback(() => setErrorStale(true), []);
+  const [isNaming, setNaming] = useState(false);
+  const [inkProblem, setInkProblem] = useState<string | null>(null);
+  const forgetInkProblem = useCallback(() => setInkProblem(null), []);
 
-  function block(reason: string): void {
-    buzz('error');
-    setError(reason);
-    setErrorStale(false);
-    // After the notice has taken its room.
-    requestAnimationFrame(() => scroller.current?.scrollToEnd({ animated: false }));
+  const choice = draft.value ?? THE_PATIENT;
+  const signer = choice.isPatient ? null : { name: choice.name.trim(), relationship: choice.relationship.trim() };
+
+  function chooseSigner(isPatient: boolean): void {
+    draft.setValue({ ...choice, isPatient });
+    setNaming(!isPatient);
   }
 
-  async function complete(): Promise<void> {
+  function clear(): void {
+    pad.current?.clear();
+    forgetInkProblem();
+  }
+
+  function complete(): void {
     if (!pad.current) return;
-    setInsist(true);
-    const signer = choice.isPatient ? null : { name: choice.name.trim(), relationship: choice.relationship.trim() };
-    if (signer?.name === '') return block(care.enterName);
-    if (signer?.relationship === '') return block(care.enterRelationship);
-    const ink = pad.current.judge();
-    if (ink !== 'signed') return block(ink === 'blank' ? care.signatureRequired : care.signatureTooSmall);
-    setBusy(true);
-    try {
-      await completeVisit(nurseId, order.id, await pad.current.toPicture(), signer);
-      buzz('success');
-    } catch (failure) {
-      setBusy(false);
-      block(describeFailure(failure));
+    const { judge, toPicture } = pad.current;
+    if (signer && !isNamed(signer)) return setNaming(true);
+    const ink = judge();
+    if (ink !== 'signed') {
+      buzz('error');
+      return setInkProblem(INK_PROBLEMS[ink]);
     }
+    attempt(async () => {
+      await completeVisit(nurseId, order.id, await toPicture(), signer);
+      buzz('success');
+    });
   }
 
+  // Pinned, with whatever comes and goes above it, so that the pad never moves under the pen.
   const footer = (
     <>
-      {error && (
-        // It keeps its room once answered, or the pad would move under the pen.
-        <View aria-hidden={isErrorStale} style={isErrorStale && styles.unseen}>
-          <Notice tone="danger" text={error} />
-        </View>
-      )}
-      <Button large icon="check" label={care.complete} busy={isBusy} onPress={() => void complete()} />
+      {problem && <Notice tone="danger" text={problem} />}
+      <Inline gap="sm">
+        <Inline fill wrap gap="sm" role="radiogroup" aria-label={care.whoSigns}>
+          <Chip label={care.patient} selected={choice.isPatient} onPress={() => chooseSigner(true)} />
+          <Chip label={care.relative} selected={!choice.isPatient} onPress={() => chooseSigner(false)} />
+        </Inline>
+        <Button iconOnly variant="secondary" icon="undo" label={care.clear} onPress={clear} />
+      </Inline>
+      <SignaturePad
+        ref={pad}
+        signerName={signer ? care.signer(signer) : order.patientName}
+        problem={inkProblem}
+        onStroke={forgetInkProblem}
+      />
+      <NextStepButton icon="check" label={care.complete} busy={isBusy || draft.isLoading} onPress={complete} />
     </>
   );
 
   return (
-    <ScreenFrame back title={care.signature} subtitle={order.patientName} scrollRef={scroller} footer={footer}>
-      <Card icon="list-ul" label={care.whatWasDone}>
-        <AppText variant="heading">{order.itemName}</AppText>
-        <AnswerList fields={order.checklist} answers={progress.answers} />
-        {photos.length > 0 && <AppText color="secondary">{care.photosTaken(photos.length)}</AppText>}
-      </Card>
-      <SignerCard
-        choice={choice}
-        insist={insist}
-        onChange={(changed) => {
-          forgetError();
-          draft.setValue(changed);
-        }}
-      />
-      <Card
-        icon="pencil"
-        label={care.signature}
-        aside={<Button variant="secondary" label={care.clear} onPress={() => pad.current?.clear()} />}
-      >
-        <AppText color="secondary">{care.signHere}</AppText>
-        <SignaturePad ref={pad} onStroke={forgetError} />
-      </Card>
-    </ScreenFrame>
+    <VisitFrame visit={visit} footer={footer}>
+      <CareSummary visit={visit} />
+      {isNaming && (
+        <SignerSheet
+          signer={choice}
+          onChange={(named) => draft.setValue({ ...named, isPatient: false })}
+          onClose={() => setNaming(false)}
+        />
+      )}
+    </VisitFrame>
   );
 }
-
-const styles = StyleSheet.create({ unseen: { opacity: 0 } });

@@ -8,8 +8,7 @@ export function unitOf({ type, unit }: ChecklistField): string | undefined {
   return VITAL_SIGNS[type === 'bloodPressure' ? 'systolic' : type].unit;
 }
 
-export function formatAnswer(field: ChecklistField, answer: Answer): string {
-  if (typeof answer === 'boolean') return care.done;
+export function formatAnswer(field: ChecklistField, answer: Exclude<Answer, boolean>): string {
   const value = typeof answer === 'object' ? `${answer.systolic}/${answer.diastolic}` : answer;
   return `${value} ${unitOf(field) ?? ''}`.trim();
 }

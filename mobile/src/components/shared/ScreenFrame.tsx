@@ -22,6 +22,9 @@ export const screenBody: ViewStyle = {
   paddingBottom: gaps.lg,
 };
 
+/** A longer title, such as a patient's name, is set smaller so that the header leaves room for the body. */
+const LONG_TITLE = 18;
+
 interface ScreenFrameProps {
   title: string;
   subtitle?: string;
@@ -49,7 +52,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
           <Inline wrap style={styles.header}>
             {back && <Button iconOnly icon="chevron-left" variant="plain" label={words.common.back} onPress={goBack} />}
             <Column gap="none" style={styles.titles}>
-              <AppText variant="title" role="heading">
+              <AppText variant={title.length > LONG_TITLE ? 'heading' : 'title'} role="heading">
                 {title}
               </AppText>
               {subtitle ? <AppText color="secondary">{subtitle}</AppText> : null}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { gaps, radii, shadows, type Tone } from '@/src/design-system';
 import { useObserved } from '@/src/hooks/useObserved';
+import { isPhoneHandedOver } from '@/src/services/handOver';
 import { testIds } from '@/src/testing/testIds';
 import { createObservable } from '@/src/utils/observable';
 
@@ -31,7 +32,8 @@ export function showToast(text: string, options: ToastOptions = {}): void {
 export function ToastSlot(): ReactElement | null {
   const toast = useObserved(current);
   const isFocused = useIsFocused();
-  if (!toast || !isFocused) return null;
+  const isHandedOver = useObserved(isPhoneHandedOver);
+  if (!toast || !isFocused || isHandedOver) return null;
   const { text, tone = 'success', action } = toast;
   return (
     <View testID={testIds.toast} style={[styles.toast, !action && styles.untouchable]}>

@@ -5,10 +5,9 @@ import { Chip, TextBox } from '@/src/components/form';
 import { Button, Notice } from '@/src/components/shared';
 import { Inline } from '@/src/design-system';
 import { useDraft } from '@/src/hooks/useDraft';
+import { useRecorder, type Recorder } from '@/src/hooks/useRecorder';
 import { describeFailure } from '@/src/i18n/failures';
 import { words } from '@/src/i18n/words';
-
-import { useRecorder, type Recorder } from './useRecorder';
 
 interface NoteFormProps {
   orderId: string;
@@ -45,7 +44,7 @@ export function NoteForm(props: NoteFormProps): ReactElement {
   const failure = problem ?? (draft.failure ? describeFailure(draft.failure) : null);
   return (
     <>
-      <Inline wrap gap="sm" role="radiogroup">
+      <Inline wrap gap="sm" role="radiogroup" aria-label={words.visit.commonReasons}>
         {presets.map((preset) => (
           <Chip key={preset} label={preset} selected={note === preset} onPress={() => draft.setValue(preset)} />
         ))}

@@ -4,15 +4,15 @@ import type { ReactElement } from 'react';
 
 import { Button, Notice, Sheet } from '@/src/components/shared';
 import { AppText } from '@/src/design-system';
+import type { NextStep } from '@/src/hooks/useNextStep';
 import { formatDayAndTime } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
-import { freshFix } from '@/src/services/location/position';
+import { stepHere } from '@/src/services/care';
 
 import { LocationNotice } from './LocationNotice';
 import { NoteForm } from './NoteForm';
-import type { NextStep } from './useNextStep';
 
-const { arrive, depart, distance, next } = words.visit;
+const { arrive, depart, distance } = words.visit;
 
 /** Says why the next step wasn't taken, and offers the way on. */
 export function ObstacleSheet({ order, step }: { order: Order; step: NextStep }): ReactElement | null {
@@ -21,7 +21,7 @@ export function ObstacleSheet({ order, step }: { order: Order; step: NextStep })
   switch (obstacle.kind) {
     case 'other_visit':
       return (
-        <Sheet title={next.contacted} onClose={dismiss}>
+        <Sheet title={depart.busyTitle} onClose={dismiss}>
           <AppText>{depart.busy}</AppText>
           <Button
             large
@@ -42,20 +42,20 @@ export function ObstacleSheet({ order, step }: { order: Order; step: NextStep })
         </Sheet>
       );
     case 'not_at_door': {
-      const { fix, distanceM } = obstacle;
+      const { distanceM } = obstacle;
       return (
         <Sheet title={arrive.title} onClose={dismiss}>
-          <Notice tone="danger" text={distanceM === null ? arrive.noFix : arrive.tooFar(distance(distanceM))} />
-          <LocationNotice />
+          <Notice tone="danger" text={distanceM === null ? arrive.noFix : arrive.tooFar(distance(distanceM))}>
+            <Button variant="plain" icon="refresh" label={arrive.again} busy={step.isBusy} onPress={step.take} />
+          </Notice>
+          <LocationNotice isUnderWay />
           <AppText color="secondary">{arrive.explain}</AppText>
           <NoteForm
             orderId={order.id}
             draftName="override-note"
             presets={arrive.presets}
             submitLabel={arrive.override}
-            onSubmit={(overrideNote, record) =>
-              record({ type: 'step', step: 'arrive', payload: { overrideNote }, fix: fix && (freshFix() ?? fix) })
-            }
+            onSubmit={(overrideNote, record) => record(stepHere({ step: 'arrive', payload: { overrideNote } }))}
             onDone={dismiss}
           />
         </Sheet>

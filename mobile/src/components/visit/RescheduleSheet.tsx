@@ -3,15 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { CheckRow, DateInput } from '@/src/components/form';
 import { Button, Notice, Sheet, showToast } from '@/src/components/shared';
 import { useNurseId } from '@/src/context/NurseContext';
+import { useRecorder } from '@/src/hooks/useRecorder';
 import { describeFailure } from '@/src/i18n/failures';
 import { words } from '@/src/i18n/words';
-import { freshFix } from '@/src/services/location/position';
+import { stepHere } from '@/src/services/care';
 import type { VisitView } from '@/src/services/outbox/visitView';
 import { gotNoReply, refusalOf } from '@/src/services/requestFailure';
 import { rescheduleVisit } from '@/src/services/reschedule';
 
 import { NoteForm } from './NoteForm';
-import { useRecorder } from './useRecorder';
 
 const { reschedule } = words.visit;
 
@@ -60,7 +60,7 @@ export function RescheduleSheet({ visit, onClose }: { visit: VisitView; onClose:
           onDone={finish}
           onSubmit={async (note, record) => {
             if (hasNewTime) await moveVisit();
-            await record({ type: 'step', step: 'contact', payload: { outcome: 'reschedule', note }, fix: freshFix() });
+            await record(stepHere({ step: 'contact', payload: { outcome: 'reschedule', note } }));
           }}
         >
           <CheckRow label={reschedule.hasNewTime} checked={hasNewTime} onChange={setHasNewTime} />

@@ -1,17 +1,15 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, Card, STATE_TONES } from '@/src/components/shared';
-import { AppText, colors, gaps, Inline, radii } from '@/src/design-system';
+import { AppText, colors, gaps, Inline, opacities, radii } from '@/src/design-system';
 import { words } from '@/src/i18n/words';
 
-import type { TapState } from './useNextStep';
+const { stages, stageOf } = words.visit;
+const STAGE = { accepted: 0, contacted: 1, en_route: 2, arrived: 3, in_service: 4 };
 
-const { stages, stageOf, hint } = words.visit;
-const STAGE: Record<TapState, number> = { accepted: 0, contacted: 1, en_route: 2, arrived: 3 };
-
-/** Where she is in the steps, and what to do now. */
-export function StageCard({ state }: { state: TapState }): ReactElement {
+/** Where she is in the steps. The children say what to do now. */
+export function StageCard({ state, children }: { state: keyof typeof STAGE; children?: ReactNode }): ReactElement {
   const stage = STAGE[state];
   return (
     <Card edge tone={STATE_TONES[state]}>
@@ -21,10 +19,10 @@ export function StageCard({ state }: { state: TapState }): ReactElement {
       </Inline>
       <Inline aria-hidden gap="xs">
         {stages.map((name, index) => (
-          <View key={name} style={[styles.segment, index <= stage && styles.reached]} />
+          <View key={name} style={[styles.segment, index <= stage && styles.reached, index === stage && styles.now]} />
         ))}
       </Inline>
-      <AppText color="secondary">{hint[state]}</AppText>
+      {children}
     </Card>
   );
 }
@@ -32,4 +30,5 @@ export function StageCard({ state }: { state: TapState }): ReactElement {
 const styles = StyleSheet.create({
   segment: { flex: 1, height: gaps.sm, borderRadius: radii.pill, backgroundColor: colors.hairline },
   reached: { backgroundColor: colors.primary },
+  now: { opacity: opacities.disabled },
 });

@@ -2,23 +2,23 @@ import { canReschedule, LIMITS } from '@home-nursing/domain';
 import { useState, type ReactElement } from 'react';
 
 import { TextBox } from '@/src/components/form';
-import { Button, Notice, ScreenFrame } from '@/src/components/shared';
+import { Button, Notice } from '@/src/components/shared';
 import { UploadSummary } from '@/src/components/uploads/UploadSummary';
-import type { IconName } from '@/src/design-system';
+import { AppText, Inline, type IconName } from '@/src/design-system';
+import { useNextStep, type TapState } from '@/src/hooks/useNextStep';
 import { words } from '@/src/i18n/words';
 import type { VisitView } from '@/src/services/outbox/visitView';
-import { testIds } from '@/src/testing/testIds';
 
-import { CancelAction } from './CancelAction';
-import { HelpAction } from './HelpAction';
 import { LocationNotice } from './LocationNotice';
+import { NextStepButton } from './NextStepButton';
 import { ObstacleSheet } from './ObstacleSheet';
 import { PatientCard } from './PatientCard';
 import { RescheduleSheet } from './RescheduleSheet';
 import { RouteCard } from './RouteCard';
 import { StageCard } from './StageCard';
-import { useNextStep, type TapState } from './useNextStep';
+import { VisitFrame } from './VisitFrame';
 import { VisitTimeline } from './VisitTimeline';
+import { WayOutSheet } from './WayOutSheet';
 
 const wording = words.visit;
 const ICONS: Record<TapState, IconName> = {
@@ -32,36 +32,30 @@ const ICONS: Record<TapState, IconName> = {
 export function StepsToService({ visit, state }: { visit: VisitView; state: TapState }): ReactElement {
   const { order, cancelledByOperator } = visit;
   const step = useNextStep(visit, state);
-  const [isRescheduling, setRescheduling] = useState(false);
-  const hasDeparted = state === 'en_route' || state === 'arrived';
+  const [sheet, setSheet] = useState<'reschedule' | 'cancel' | null>(null);
+  const closeSheet = (): void => setSheet(null);
 
   const footer = (
     <>
       {step.problem && <Notice tone="danger" text={step.problem} />}
-      <Button
-        large
-        testID={testIds.nextStep}
+      <NextStepButton
         icon={ICONS[state]}
-        label={step.isBusy && state === 'en_route' && !step.isSettling ? wording.arrive.locating : wording.next[state]}
+        label={wording.next[state]}
+        busyLabel={state === 'en_route' ? wording.arrive.locating : undefined}
         busy={step.isBusy}
-        disabled={step.isSettling}
         onPress={step.take}
       />
     </>
   );
 
   return (
-    <ScreenFrame
-      back
-      title={order.patientName}
-      subtitle={order.itemName}
-      action={hasDeparted && <HelpAction orderId={order.id} />}
-      footer={footer}
-    >
+    <VisitFrame visit={visit} footer={footer}>
       {cancelledByOperator && <Notice tone="danger" text={wording.outcome.careGiven} />}
-      <StageCard state={state} />
-      {hasDeparted && <LocationNotice />}
-      <UploadSummary orderId={order.id} />
+      <StageCard state={state}>
+        <AppText color="secondary">{wording.hint[state]}</AppText>
+      </StageCard>
+      <LocationNotice isUnderWay={visit.underWay} />
+      {state === 'en_route' && <RouteCard visit={visit} />}
       <PatientCard order={order} />
       {state === 'accepted' && (
         <TextBox
@@ -71,14 +65,26 @@ export function StepsToService({ visit, state }: { visit: VisitView; state: TapS
           maxLength={LIMITS.noteLength}
         />
       )}
-      {canReschedule(state) && (
-        <Button variant="plain" icon="calendar" label={wording.reschedule.open} onPress={() => setRescheduling(true)} />
+      {!cancelledByOperator && (
+        <Inline wrap gap="sm">
+          {canReschedule(state) && (
+            <Button
+              fill
+              variant="plain"
+              icon="calendar"
+              label={wording.reschedule.open}
+              onPress={() => setSheet('reschedule')}
+            />
+          )}
+          <Button fill variant="plain" icon="ban" label={wording.cancel.open} onPress={() => setSheet('cancel')} />
+        </Inline>
       )}
-      {state !== 'accepted' && <RouteCard visit={visit} />}
+      {(state === 'contacted' || state === 'arrived') && <RouteCard visit={visit} />}
+      <UploadSummary orderId={order.id} />
       <VisitTimeline acceptedAt={order.acceptedAt} items={visit.timeline} />
-      {!cancelledByOperator && <CancelAction orderId={order.id} />}
-      {isRescheduling && <RescheduleSheet visit={visit} onClose={() => setRescheduling(false)} />}
+      {sheet === 'reschedule' && <RescheduleSheet visit={visit} onClose={closeSheet} />}
+      {sheet === 'cancel' && <WayOutSheet way="cancel" orderId={order.id} onClose={closeSheet} />}
       <ObstacleSheet order={order} step={step} />
-    </ScreenFrame>
+    </VisitFrame>
   );
 }

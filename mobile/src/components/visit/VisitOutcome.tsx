@@ -2,43 +2,74 @@ import { formatYuan } from '@home-nursing/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Badge, Button, Card, ScreenFrame, STATE_TONES } from '@/src/components/shared';
+import { CareSummary } from '@/src/components/care/CareSummary';
+import { Badge, Button, Card, FactRow, STATE_TONES } from '@/src/components/shared';
 import { UploadSummary } from '@/src/components/uploads/UploadSummary';
-import { AppText, Inline } from '@/src/design-system';
+import { AppText, Column, IconDisc, Inline, type IconName, type Tone } from '@/src/design-system';
+import { formatTime } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
 import type { VisitView } from '@/src/services/outbox/visitView';
 
-import { HelpAction } from './HelpAction';
+import { NextStepButton } from './NextStepButton';
+import { VisitFrame } from './VisitFrame';
 import { VisitTimeline } from './VisitTimeline';
 
 const { outcome } = words.visit;
 
-function headlineOf({ order, progress, cancelledByOperator }: VisitView): { title: string; detail?: string | null } {
-  if (cancelledByOperator) return { title: outcome.byOperator, detail: order.cancelReason };
-  if (progress.state === 'cancelled') return { title: outcome.cancelled };
-  if (progress.state === 'completed') return { title: outcome.completed };
-  return { title: outcome.cannotFinish, detail: outcome.operatorDecides };
+interface Headline {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  detail?: string | null;
+}
+
+function headlineOf({ order, progress, timeline, cancelledByOperator }: VisitView): Headline {
+  const cancelled = { icon: 'ban', tone: 'danger' } as const;
+  if (cancelledByOperator) return { ...cancelled, title: outcome.byOperator, detail: order.cancelReason };
+  if (progress.state === 'cancelled') {
+    return { ...cancelled, title: outcome.cancelled, detail: timeline.find((item) => item.type === 'cancel')?.reason };
+  }
+  if (progress.state === 'completed') return { icon: 'check', tone: 'success', title: outcome.completed };
+  return { icon: 'exclamation', tone: 'warning', title: outcome.cannotFinish, detail: outcome.operatorDecides };
+}
+
+function CompletionFacts({ visit: { order, timeline } }: { visit: VisitView }): ReactElement | null {
+  const steps = timeline.flatMap((item) => (item.type === 'step' ? [item.input] : []));
+  const start = steps.find(({ step }) => step === 'start');
+  const completion = steps.find((input) => input.step === 'complete');
+  if (!start || !completion) return null;
+  const { signer } = completion.payload;
+  return (
+    <>
+      <FactRow label={outcome.serviceTime} value={`${formatTime(start.at)}–${formatTime(completion.at)}`} />
+      <FactRow label={outcome.signedBy} value={signer ? words.care.signer(signer) : order.patientName} />
+    </>
+  );
 }
 
 /** A visit that has no step left: completed, cancelled or given up. */
 export function VisitOutcome({ visit }: { visit: VisitView }): ReactElement {
   const { order, progress, earning, finished } = visit;
-  const { title, detail } = headlineOf(visit);
+  const { icon, tone, title, detail } = headlineOf(visit);
   const isCompleted = progress.state === 'completed' && !visit.cancelledByOperator;
   return (
-    <ScreenFrame
-      back
-      title={order.patientName}
-      subtitle={order.itemName}
-      // She may have given up because she is in danger.
-      action={!finished && <HelpAction callsOnly orderId={order.id} />}
-      footer={<Button large label={outcome.done} onPress={() => router.dismissTo('/visits')} />}
+    <VisitFrame
+      visit={visit}
+      footer={<NextStepButton label={outcome.done} onPress={() => router.dismissTo('/visits')} />}
     >
-      <Card edge tone={isCompleted ? 'success' : 'danger'}>
-        <AppText variant="heading" role="heading">
-          {title}
-        </AppText>
-        {detail ? <AppText color="secondary">{detail}</AppText> : null}
+      <Card>
+        <Column gap="sm" padding="sm" align="center">
+          <IconDisc large name={icon} tone={tone} />
+          <AppText variant="title" role="heading" align="center">
+            {title}
+          </AppText>
+          {detail ? (
+            <AppText color="secondary" align="center">
+              {detail}
+            </AppText>
+          ) : null}
+        </Column>
+        <CompletionFacts visit={visit} />
       </Card>
       {(isCompleted || earning) && (
         <Card icon="money" tone="success" label={outcome.earning}>
@@ -52,10 +83,11 @@ export function VisitOutcome({ visit }: { visit: VisitView }): ReactElement {
         </Card>
       )}
       <UploadSummary orderId={order.id} />
+      {Object.keys(progress.answers).length > 0 && <CareSummary visit={visit} />}
       <VisitTimeline acceptedAt={order.acceptedAt} items={visit.timeline} />
       {finished && visit.waiting.length === 0 && (
         <Button variant="secondary" label={outcome.record} onPress={() => router.push(`/record/${order.id}`)} />
       )}
-    </ScreenFrame>
+    </VisitFrame>
   );
 }

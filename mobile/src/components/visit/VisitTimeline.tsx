@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/src/components/shared';
 import { SyncMark } from '@/src/components/uploads/SyncMark';
-import { AppText, Column, Inline } from '@/src/design-system';
+import { AppText, colors, Column, gaps, Inline, radii, sizes } from '@/src/design-system';
 import { formatDayAndTime } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
 import type { TimelineItem } from '@/src/services/outbox/visitView';
@@ -21,6 +22,7 @@ function describeStep({ input, distanceM, flags }: Extract<TimelineItem, { type:
     title: isReschedule ? wording.rescheduled : wording.steps[input.step],
     details: [
       input.step === 'contact' && input.payload.note,
+      flags.includes('alarming_vitals') && wording.alarming,
       distanceM !== null && wording.away(distance(distanceM)),
       input.step === 'arrive' && input.payload.overrideNote && wording.override(input.payload.overrideNote),
       flags.includes('no_location') && wording.noLocation,
@@ -41,42 +43,59 @@ function describe(item: TimelineItem): Description {
   }
 }
 
-function Moment({
-  title,
-  details = [],
-  at,
-  children,
-}: Description & { at: string; children?: ReactNode }): ReactElement {
+function Moment(props: Description & { at: string; isLast: boolean; children?: ReactNode }): ReactElement {
+  const { title, details = [], at, isLast, children } = props;
   const detail = details.filter(Boolean).join(' · ');
   return (
-    <Column gap="none">
-      <Inline wrap gap="sm" justify="space-between">
+    <Inline align="stretch">
+      <View style={styles.rail}>
+        {!isLast && <View style={styles.line} />}
+        <View style={styles.dot} />
+      </View>
+      <Column fill gap="none" style={!isLast && styles.spaced}>
         <AppText variant="strong">{title}</AppText>
-        <AppText variant="caption" color="secondary">
-          {formatDayAndTime(at)}
-        </AppText>
-      </Inline>
-      {detail ? <AppText color="secondary">{detail}</AppText> : null}
-      {children}
-    </Column>
+        {detail ? <AppText color="secondary">{detail}</AppText> : null}
+        <Inline wrap gap="sm">
+          <AppText variant="caption" color="secondary">
+            {formatDayAndTime(at)}
+          </AppText>
+          <View style={styles.mark}>{children}</View>
+        </Inline>
+      </Column>
+    </Inline>
   );
 }
 
-export function VisitTimeline({
-  acceptedAt,
-  items,
-}: {
+interface VisitTimelineProps {
   acceptedAt: string | null;
   items: TimelineItem[];
-}): ReactElement {
+}
+
+export function VisitTimeline({ acceptedAt, items }: VisitTimelineProps): ReactElement {
   return (
     <Card icon="history" label={wording.title} testID={testIds.timeline}>
-      {acceptedAt && <Moment title={wording.accepted} at={acceptedAt} />}
-      {items.map((item) => (
-        <Moment key={item.id} at={item.at} {...describe(item)}>
-          <SyncMark state={item} />
-        </Moment>
-      ))}
+      <View>
+        {acceptedAt && <Moment title={wording.accepted} at={acceptedAt} isLast={items.length === 0} />}
+        {items.map((item) => (
+          <Moment key={item.id} at={item.at} isLast={item === items.at(-1)} {...describe(item)}>
+            <SyncMark state={item} />
+          </Moment>
+        ))}
+      </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  rail: { width: sizes.disc, alignItems: 'center', marginRight: -gaps.xs },
+  dot: {
+    width: gaps.md,
+    height: gaps.md,
+    marginTop: gaps.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  line: { position: 'absolute', top: gaps.sm, height: '100%', width: sizes.outline, backgroundColor: colors.hairline },
+  spaced: { paddingBottom: gaps.md },
+  mark: { maxWidth: '100%' },
+});

@@ -1,4 +1,8 @@
+import type { Signer } from '@home-nursing/domain';
+
 import { inBothLanguages } from '../language';
+
+const signer = ({ name, relationship }: Signer): string => [name, relationship].filter(Boolean).join(' · ');
 
 export const care = inBothLanguages(
   {
@@ -34,7 +38,6 @@ export const care = inBothLanguages(
     choosePhotos: 'Choose photos',
     removePhoto: 'Remove photo',
     tooManyPhotos: (most: number) => `A visit holds at most ${most} photos. Remove one to add another.`,
-    signature: 'Signature',
     whatWasDone: 'What was done',
     photosTaken: (count: number) => `Photos taken: ${count}`,
     whoSigns: 'Who is signing?',
@@ -42,9 +45,13 @@ export const care = inBothLanguages(
     relative: 'Someone else',
     signerName: "Signer's name",
     relationship: 'Relationship to the patient',
+    signer,
+    commonRelationships: 'Common relationships',
+    relationships: ['Spouse', 'Daughter', 'Son', 'Carer'],
+    toSigning: 'Continue to sign',
     enterName: "Enter the signer's name.",
     enterRelationship: 'Enter the relationship, such as daughter.',
-    signHere: 'Sign below to confirm that this care was given.',
+    signHere: 'Sign here to confirm that this care was given.',
     pad: 'Signature pad',
     clear: 'Clear',
     complete: 'Complete',
@@ -83,7 +90,6 @@ export const care = inBothLanguages(
     choosePhotos: '从相册选择',
     removePhoto: '删除照片',
     tooManyPhotos: (most) => `每次上门最多 ${most} 张照片，请先删除一张再添加。`,
-    signature: '签名',
     whatWasDone: '本次护理内容',
     photosTaken: (count) => `已拍照片：${count} 张`,
     whoSigns: '由谁签名？',
@@ -91,9 +97,13 @@ export const care = inBothLanguages(
     relative: '他人代签',
     signerName: '签名人姓名',
     relationship: '与患者的关系',
+    signer,
+    commonRelationships: '常见关系',
+    relationships: ['配偶', '女儿', '儿子', '照护者'],
+    toSigning: '去签名',
     enterName: '请填写签名人姓名。',
     enterRelationship: '请填写与患者的关系，如女儿。',
-    signHere: '请在下方签名，确认已接受以上护理。',
+    signHere: '请在此处签名，确认已接受以上护理。',
     pad: '签名区',
     clear: '清除',
     complete: '完成服务',

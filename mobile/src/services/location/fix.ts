@@ -1,5 +1,7 @@
 import type { Position } from '@home-nursing/domain';
 
+import type { Unsubscribe } from '@/src/utils/observable';
+
 export interface Fix extends Position {
   takenAt: number;
 }
@@ -23,9 +25,10 @@ export interface Sensor {
   readAccess: () => Promise<LocationAccess>;
   askForAccess: () => Promise<LocationAccess>;
   /** Null where the app can't open the settings. */
-  openSettings: (() => Promise<void>) | null;
-  /** Resolves to the function that stops the watch. */
-  watch: (onFix: (fix: Fix) => void) => Promise<() => void>;
+  openSettings: ((access: LocationAccess) => Promise<void>) | null;
+  /** Tells when she comes back to the app, perhaps from changing the permission. */
+  onReturn: (listener: () => void) => Unsubscribe;
+  watch: (onFix: (fix: Fix) => void) => Unsubscribe;
 }
 
 /** Logs the route. Starting it twice, or stopping it when it isn't running, does nothing. */

@@ -6,29 +6,28 @@ import { createObservable, type Observable, type Unsubscribe } from '@/src/utils
 import { givesFixes, type Fix, type LocationAccess } from './fix';
 import { sensor } from './sensor';
 
-const FRESH_MS = 30_000;
+export const FRESH_MS = 30_000;
 const WAIT_MS = 10_000;
 
 const latest = createObservable<Fix | null>(null);
 const access = createObservable<LocationAccess | null>(null);
 let watchers = 0;
-let watch: Promise<Unsubscribe | void> | undefined;
+let stopWatch: Unsubscribe | undefined;
 
 export const latestFix: Observable<Fix | null> = latest;
 /** Null until it has been read. */
 export const locationAccess: Observable<LocationAccess | null> = access;
 
+const isFresh = ({ takenAt }: Fix): boolean => Date.now() - takenAt <= FRESH_MS;
+
 /** Runs the sensor only while somebody wants it and it is allowed. */
 function settleWatch(): void {
-  const wanted = watchers > 0 && givesFixes(access.get());
-  if (wanted && !watch) {
-    watch = sensor.watch(latest.set).catch((error: unknown) => {
-      watch = undefined;
-      logError('position watch failed', error);
-    });
-  } else if (!wanted && watch) {
-    void watch.then((stop) => stop?.());
-    watch = undefined;
+  if (watchers > 0 && givesFixes(access.get())) {
+    // A watch may open with the phone's last known position, however old.
+    stopWatch ??= sensor.watch((fix) => isFresh(fix) && latest.set(fix));
+  } else {
+    stopWatch?.();
+    stopWatch = undefined;
   }
 }
 
@@ -37,7 +36,8 @@ async function learnAccess(reading: Promise<LocationAccess>): Promise<LocationAc
     logError('location unavailable', error);
     return 'switched_off';
   });
-  if (!givesFixes(learnt)) latest.set(null);
+  // What was found under another permission says nothing under this one.
+  if (learnt !== access.get()) latest.set(null);
   access.set(learnt);
   settleWatch();
   return learnt;
@@ -67,7 +67,12 @@ export function keepFixFresh(): Unsubscribe {
 /** The watch's latest position, if it is at most 30 s old. */
 export function freshFix(): Position | null {
   const fix = latest.get();
-  return fix && Date.now() - fix.takenAt <= FRESH_MS ? { lat: fix.lat, lng: fix.lng } : null;
+  return fix && isFresh(fix) ? { lat: fix.lat, lng: fix.lng } : null;
+}
+
+/** What a step may record. An approximate position is kilometres out, and proves nothing either way. */
+export function preciseFix(): Position | null {
+  return access.get() === 'granted' ? freshFix() : null;
 }
 
 function nextFix(): Promise<Position | null> {
@@ -87,6 +92,11 @@ function nextFix(): Promise<Position | null> {
 /** Asks for the permission if need be, then waits 10 s at most. It never rejects. */
 export async function waitForFix(): Promise<Position | null> {
   return givesFixes(await askForLocation()) ? (freshFix() ?? nextFix()) : null;
+}
+
+/** Like `waitForFix`, but it doesn't wait for a position that would only be approximate. */
+export async function waitForPreciseFix(): Promise<Position | null> {
+  return (await askForLocation()) === 'granted' ? (freshFix() ?? nextFix()) : null;
 }
 
 /** Like `waitForFix`, but it never prompts. */

@@ -1,10 +1,19 @@
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
+
+import { logError } from '@/src/logging/log';
 
 import type { Fix, LocationAccess, Sensor } from './fix';
+import { watchSystemLocation } from './systemLocation';
 
-// No least distance, so that a nurse who stands still has a fresh fix too.
-const WATCH = { accuracy: Location.Accuracy.High, timeInterval: 3000, distanceInterval: 0 };
+const WATCH: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: 3000,
+  // No least distance, so that a nurse who stands still has a fresh fix too.
+  distanceInterval: 0,
+  // That dialog is Google's, and the watch would wait for it.
+  mayShowUserSettingsDialog: false,
+};
 
 async function accessFrom(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) return 'switched_off';
@@ -20,9 +29,26 @@ export function fixFrom({ coords, timestamp }: Location.LocationObject): Fix {
 export const sensor: Sensor = {
   readAccess: async () => accessFrom(await Location.getForegroundPermissionsAsync()),
   askForAccess: async () => accessFrom(await Location.requestForegroundPermissionsAsync()),
-  openSettings: () => Linking.openSettings(),
-  watch: async (onFix) => {
-    const subscription = await Location.watchPositionAsync(WATCH, (location) => onFix(fixFrom(location)));
-    return () => subscription.remove();
+  openSettings: (access) =>
+    access === 'switched_off' && Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
+  onReturn: (listener) => {
+    const subscriptions = [
+      AppState.addEventListener('change', (state) => state === 'active' && listener()),
+      // Android's quick settings take only the focus.
+      AppState.addEventListener('focus', listener),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  },
+  watch: (onFix) => {
+    const stopSystemWatch = watchSystemLocation(onFix);
+    const starting = Location.watchPositionAsync(WATCH, (location) => onFix(fixFrom(location))).catch(
+      (error: unknown) => logError('position watch failed', error),
+    );
+    return () => {
+      stopSystemWatch();
+      void starting.then((subscription) => subscription?.remove());
+    };
   },
 };

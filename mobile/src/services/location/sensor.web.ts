@@ -27,7 +27,11 @@ export const sensor: Sensor = {
     return readAccess();
   },
   openSettings: null,
-  watch: async (onFix) => {
+  onReturn: (listener) => {
+    window.addEventListener('focus', listener);
+    return () => window.removeEventListener('focus', listener);
+  },
+  watch: (onFix) => {
     const begin = (): number =>
       navigator.geolocation.watchPosition(
         ({ coords }) => onFix({ lat: coords.latitude, lng: coords.longitude, takenAt: Date.now() }),

@@ -5,10 +5,12 @@ import { visit as wording } from '@/src/i18n/wording/visit';
 import { logError } from '@/src/logging/log';
 import { phoneOutbox } from '@/src/services/outbox/phoneOutbox';
 import { restoreSession } from '@/src/services/session';
+import type { Unsubscribe } from '@/src/utils/observable';
 
 import type { Tracker } from './fix';
-import { logRoute, POINT_EVERY_MS } from './routeLog';
+import { logFix, logRoute, POINT_EVERY_MS } from './routeLog';
 import { fixFrom } from './sensor';
+import { watchSystemLocation } from './systemLocation';
 
 const TASK = 'visit-route';
 
@@ -32,10 +34,18 @@ defineTask<{ locations: Location.LocationObject[] }>(TASK, async ({ data, error 
   }
 });
 
+let stopSystemWatch: Unsubscribe | undefined;
+
 export const tracker: Tracker = {
-  // Starting again only renews the options, and brings back a service that the system has killed.
-  start: () => Location.startLocationUpdatesAsync(TASK, UPDATES),
+  start: async () => {
+    // The task's foreground service keeps this watch going with the screen off.
+    stopSystemWatch ??= watchSystemLocation(logFix);
+    // Starting again only renews the options, and brings back a service that the system has killed.
+    await Location.startLocationUpdatesAsync(TASK, UPDATES);
+  },
   stop: async () => {
+    stopSystemWatch?.();
+    stopSystemWatch = undefined;
     if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
   },
   askForBackground: async () => {

@@ -7,6 +7,7 @@ import type { Unsubscribe } from '@/src/utils/observable';
 
 import { givesFixes } from './fix';
 import { askForLocation, checkLocationAccess, locationAccess } from './position';
+import { sensor } from './sensor';
 import { tracker } from './tracker';
 
 /** Runs the tracker while a visit is under way on this phone, and at no other time. */
@@ -21,20 +22,23 @@ export function trackVisits(): Unsubscribe {
       visits.some(({ underWay }) => underWay) && givesFixes(locationAccess.get() ?? (await checkLocationAccess()));
     // Android starts the service only for an app that is in sight.
     if (wanted === running || (wanted && AppState.currentState === 'background')) return;
+    // Unknown until the call succeeds, so that a start which failed halfway is still stopped.
+    running = undefined;
     await (wanted ? tracker.start() : tracker.stop());
     running = wanted;
   }
 
   const settle = (): void => void inTurn(follow).catch((error: unknown) => logError('tracking failed', error));
-  const appState = AppState.addEventListener('change', (state) => {
-    if (state === 'active') void checkLocationAccess().then(settle);
-  });
-  const subscriptions = [myVisits.subscribe(settle), locationAccess.subscribe(settle), () => appState.remove()];
+  const subscriptions = [
+    myVisits.subscribe(settle),
+    locationAccess.subscribe(settle),
+    sensor.onReturn(() => void checkLocationAccess().then(settle)),
+  ];
   settle();
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 
-/** For just after Depart, once she has read why. The visit goes on whatever she answers. */
+/** For a visit under way, once she has read why. The visit goes on whatever she answers. */
 export async function askToTrack(): Promise<void> {
   if (!givesFixes(await askForLocation())) return;
   await tracker.askForBackground().catch((error: unknown) => logError('background location unavailable', error));

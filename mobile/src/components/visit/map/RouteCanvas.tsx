@@ -39,9 +39,16 @@ export function RouteCanvas(drawing: RouteDrawing): ReactElement {
     <MapView
       style={styles.map}
       pointerEvents="none"
+      toolbarEnabled={false}
       region={regionAround([address, ...stretches.flat(), ...(nurse ? [nurse] : [])])}
     >
-      <Circle center={address} radius={ARRIVAL_RADIUS_M} strokeColor={tones.success.ink} strokeWidth={sizes.outline} />
+      <Circle
+        center={address}
+        radius={ARRIVAL_RADIUS_M}
+        fillColor={colors.zone}
+        strokeColor={tones.success.ink}
+        strokeWidth={sizes.outline}
+      />
       {stretches.map((stretch, index) => (
         <Polyline key={index} coordinates={stretch} strokeColor={colors.primary} strokeWidth={sizes.edge} />
       ))}

@@ -1,6 +1,6 @@
 import { ARRIVAL_RADIUS_M, type Position, type RoutePoint } from '@home-nursing/domain';
 import type { ReactElement } from 'react';
-import Svg, { Circle, Polyline } from 'react-native-svg';
+import Svg, { Circle, Path, Polyline } from 'react-native-svg';
 
 import { colors, sizes, tones } from '@/src/design-system';
 import { offsetFrom, stretchesOf } from '@/src/services/location/route';
@@ -12,6 +12,15 @@ export interface RouteDrawing {
 }
 
 const MARGIN = 0.12;
+const SQUARES_EACH_WAY = 12;
+
+/** Graph paper around the centre, wide enough for any screen. */
+function gridPath(x: number, y: number, square: number): string {
+  const reach = SQUARES_EACH_WAY * square;
+  return Array.from({ length: 2 * SQUARES_EACH_WAY }, (_, index) => index * square - reach)
+    .map((offset) => `M${x + offset} ${y - reach}v${2 * reach}M${x - reach} ${y + offset}h${2 * reach}`)
+    .join('');
+}
 
 /** The route to scale with north up. It needs no map provider and no connection. */
 export function RouteSketch({ address, route, here }: RouteDrawing): ReactElement {
@@ -33,7 +42,12 @@ export function RouteSketch({ address, route, here }: RouteDrawing): ReactElemen
       height={sizes.map}
       viewBox={`${(west + east - span) / 2} ${(north + south - span) / 2} ${span} ${span}`}
     >
-      <Circle r={ARRIVAL_RADIUS_M} fill={tones.success.tint} stroke={tones.success.ink} strokeWidth={metresPerPixel} />
+      <Path
+        d={gridPath((west + east) / 2, (north + south) / 2, sizes.disc * metresPerPixel)}
+        stroke={colors.hairline}
+        strokeWidth={metresPerPixel}
+      />
+      <Circle r={ARRIVAL_RADIUS_M} fill={colors.zone} stroke={tones.success.ink} strokeWidth={metresPerPixel} />
       {stretches.map((stretch, index) => (
         <Polyline
           key={index}

@@ -1,22 +1,31 @@
 import { act } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 const tasks = new Map();
 const runningTasks = new Map();
 const watchers = new Set<(fix) => void>();
+const systemWatchers = new Set<(fix) => void>();
 
 const INITIAL = {
   /** Null is a phone that gets no fix. */
   position: null as { lat: number; lng: number } | null,
+  /** How old the position is that a watch opens with. */
+  ageMs: 0,
   servicesEnabled: true,
+  isPrecise: true,
+  /** Android asks once more after a first refusal. */
+  asksAgain: false,
+  /** expo-location never answers, as on an Android phone without Google Play services. */
+  hangs: false,
   /** Each is 'granted', 'denied' or 'undetermined'. */
   permissions: { foreground: 'granted', background: 'granted' },
   /** What she answers when asked for an undetermined permission. */
   answer: 'granted',
 };
 
-const currentFix = () =>
+const currentFix = (ageMs = 0) =>
   gps.position && {
-    timestamp: Date.now(),
+    timestamp: Date.now() - ageMs,
     coords: { latitude: gps.position.lat, longitude: gps.position.lng, accuracy: 10 },
   };
 
@@ -24,14 +33,20 @@ export const gps = {
   ...structuredClone(INITIAL),
   /** The options of the background updates that are running, if any. */
   backgroundUpdates: () => [...runningTasks.values()][0],
-  watcherCount: () => watchers.size,
+  watcherCount: () => watchers.size + systemWatchers.size,
   /** Gives a fix to the foreground watchers and the background task. */
-  moveTo: (position) =>
+  moveTo: (position, ageMs = 0) =>
     act(async () => {
       gps.position = position;
-      watchers.forEach((watcher) => watcher(currentFix()));
+      systemWatchers.forEach((watcher) => watcher({ ...position, ageMs }));
+      if (gps.hangs) return;
+      watchers.forEach((watcher) => watcher(currentFix(ageMs)));
       for (const name of runningTasks.keys()) {
-        await tasks.get(name)({ data: { locations: [currentFix()] }, error: null, executionInfo: { taskName: name } });
+        await tasks.get(name)({
+          data: { locations: [currentFix(ageMs)] },
+          error: null,
+          executionInfo: { taskName: name },
+        });
       }
     }),
   reset: () => void Object.assign(gps, structuredClone(INITIAL)),
@@ -39,11 +54,13 @@ export const gps = {
 
 async function permission(kind) {
   const status = gps.permissions[kind];
-  return { status, granted: status === 'granted', canAskAgain: status !== 'denied', expires: 'never' };
+  const [precise, approximate] = Platform.OS === 'ios' ? ['full', 'reduced'] : ['fine', 'coarse'];
+  const details = { [Platform.OS]: { accuracy: gps.isPrecise ? precise : approximate } };
+  return { status, granted: status === 'granted', canAskAgain: status !== 'denied' || gps.asksAgain, ...details };
 }
 
 function request(kind) {
-  if (gps.permissions[kind] === 'undetermined') gps.permissions[kind] = gps.answer;
+  if (gps.permissions[kind] === 'undetermined' || gps.asksAgain) gps.permissions[kind] = gps.answer;
   return permission(kind);
 }
 
@@ -57,19 +74,11 @@ export const locationModule = {
   requestForegroundPermissionsAsync: jest.fn(() => request('foreground')),
   requestBackgroundPermissionsAsync: jest.fn(() => request('background')),
   hasServicesEnabledAsync: async () => gps.servicesEnabled,
-  getLastKnownPositionAsync: async () => {
-    requirePermission();
-    return currentFix();
-  },
-  getCurrentPositionAsync: async () => {
-    requirePermission();
-    if (!gps.position) throw new Error('Current location is unavailable');
-    return currentFix();
-  },
   watchPositionAsync: async (_options, watcher) => {
     requirePermission();
+    if (gps.hangs) return new Promise(() => undefined);
     watchers.add(watcher);
-    setTimeout(() => gps.position && watchers.has(watcher) && watcher(currentFix()));
+    setTimeout(() => gps.position && watchers.has(watcher) && watcher(currentFix(gps.ageMs)));
     return { remove: () => watchers.delete(watcher) };
   },
   startLocationUpdatesAsync: async (name, options) => {
@@ -81,6 +90,14 @@ export const locationModule = {
     if (!runningTasks.delete(name)) throw new Error(`Task '${name}' not found`);
   },
   hasStartedLocationUpdatesAsync: async (name) => runningTasks.has(name),
+};
+
+/** The app's own module, which only Android has. */
+export const systemLocationModule = {
+  addListener: (_event, watcher) => {
+    systemWatchers.add(watcher);
+    return { remove: () => systemWatchers.delete(watcher) };
+  },
 };
 
 export const taskManagerModule = {

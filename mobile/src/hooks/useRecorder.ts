@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useNurseId } from '@/src/context/NurseContext';
 import { describeFailure } from '@/src/i18n/failures';
 import { words } from '@/src/i18n/words';
-import { recordOnVisit } from '@/src/services/outbox/phoneOutbox';
+import { CareRefusal, recordCare } from '@/src/services/care';
 import type { VisitEntry } from '@/src/services/outbox/recorder';
 import { buzz } from '@/src/utils/haptics';
 
@@ -16,8 +16,6 @@ export interface Recorder {
   /** For use inside `attempt`. Rejects unless the entry is on the phone. */
   record: (entry: VisitEntry) => Promise<void>;
 }
-
-class EntryRefused extends Error {}
 
 export function useRecorder(orderId: string): Recorder {
   const nurseId = useNurseId();
@@ -36,7 +34,7 @@ export function useRecorder(orderId: string): Recorder {
       void action()
         .catch((error: unknown) => {
           buzz('error');
-          setProblem(error instanceof EntryRefused ? words.visit.movedOn : describe(error));
+          setProblem(error instanceof CareRefusal ? words.visit.movedOn : describe(error));
         })
         .finally(() => {
           running.current = false;
@@ -44,7 +42,7 @@ export function useRecorder(orderId: string): Recorder {
         });
     },
     record: async (entry) => {
-      if (!(await recordOnVisit(nurseId, orderId, entry)).ok) throw new EntryRefused();
+      await recordCare(nurseId, orderId, entry);
       buzz('success');
     },
   };

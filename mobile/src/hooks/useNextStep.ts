@@ -1,33 +1,29 @@
-import { ARRIVAL_RADIUS_M, epochMs, HOUR_MS, metresBetween, type Position } from '@home-nursing/domain';
-import { useEffect, useState } from 'react';
+import { ARRIVAL_RADIUS_M, epochMs, HOUR_MS, metresBetween } from '@home-nursing/domain';
+import { useState } from 'react';
 
-import { useDraft, type Draft } from '@/src/hooks/useDraft';
-import { useOpenVisits } from '@/src/hooks/useOpenVisits';
-import { freshFix, locationAccess, waitForFix } from '@/src/services/location/position';
+import { stepHere } from '@/src/services/care';
+import { waitForPreciseFix } from '@/src/services/location/position';
 import { askToTrack } from '@/src/services/location/tracking';
 import { planOf } from '@/src/services/outbox/items';
 import type { VisitView } from '@/src/services/outbox/visitView';
 import { buzz } from '@/src/utils/haptics';
 
+import { useDraft, type Draft } from './useDraft';
+import { useOpenVisits } from './useOpenVisits';
 import { useRecorder } from './useRecorder';
 
 const EARLY_MS = 3 * HOUR_MS;
-const SETTLE_MS = 700;
 
 /** The states in which one tap takes the next step. */
 export type TapState = 'accepted' | 'contacted' | 'en_route' | 'arrived';
 
 export type Obstacle =
-  | { kind: 'other_visit'; orderId: string }
-  | { kind: 'early' }
-  | { kind: 'not_at_door'; fix: Position | null; distanceM: number | null };
+  { kind: 'other_visit'; orderId: string } | { kind: 'early' } | { kind: 'not_at_door'; distanceM: number | null };
 
 export interface NextStep {
   take: () => void;
   departAnyway: () => void;
   isBusy: boolean;
-  /** The step has only just changed, so a tap now is the second half of a double tap. */
-  isSettling: boolean;
   problem: string | null;
   obstacle: Obstacle | null;
   dismiss: () => void;
@@ -39,15 +35,10 @@ export function useNextStep({ order }: VisitView, state: TapState): NextStep {
   const { underWay } = useOpenVisits();
   const contactNote = useDraft<string>(order.id, 'contact-note');
   const [obstacle, setObstacle] = useState<Obstacle | null>(null);
-  const [settledState, setSettledState] = useState(state);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledState(state), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [state]);
 
   async function confirm(): Promise<void> {
     const payload = { outcome: 'confirmed' as const, note: contactNote.value?.trim() || undefined };
-    await record({ type: 'step', step: 'contact', payload, fix: freshFix() });
+    await record(stepHere({ step: 'contact', payload }));
     contactNote.setValue(null);
   }
 
@@ -55,34 +46,32 @@ export function useNextStep({ order }: VisitView, state: TapState): NextStep {
     if (underWay) return setObstacle({ kind: 'other_visit', orderId: underWay.order.id });
     if (!mayBeEarly && epochMs(order.requestedAt) - Date.now() > EARLY_MS) return setObstacle({ kind: 'early' });
     setObstacle(null);
-    await record({ type: 'step', step: 'depart', payload: {}, fix: freshFix() });
+    await record(stepHere({ step: 'depart', payload: {} }));
     void askToTrack();
   }
 
   async function arrive(): Promise<void> {
-    const found = await waitForFix();
-    // An approximate position is kilometres out, and proves nothing either way.
-    const fix = locationAccess.get() === 'approximate' ? null : found;
+    const fix = await waitForPreciseFix();
     const distanceM = fix && metresBetween(fix, planOf({ order }).address);
     if (distanceM !== null && distanceM <= ARRIVAL_RADIUS_M) {
+      setObstacle(null);
       return record({ type: 'step', step: 'arrive', payload: {}, fix });
     }
     buzz('error');
-    setObstacle({ kind: 'not_at_door', fix, distanceM });
+    setObstacle({ kind: 'not_at_door', distanceM });
   }
 
   const steps: Record<TapState, () => Promise<void>> = {
     accepted: confirm,
     contacted: depart,
     en_route: arrive,
-    arrived: () => record({ type: 'step', step: 'start', payload: {}, fix: freshFix() }),
+    arrived: () => record(stepHere({ step: 'start', payload: {} })),
   };
 
   return {
     take: () => attempt(steps[state]),
     departAnyway: () => attempt(() => depart(true)),
     isBusy,
-    isSettling: settledState !== state,
     problem,
     obstacle,
     dismiss: () => setObstacle(null),
