@@ -10,6 +10,8 @@ interface AppTextProps extends TextProps {
   tone?: Tone;
   align?: TextStyle['textAlign'];
   fill?: boolean;
+  /** Caps its growth with the phone's text size, for pinned text that would otherwise crowd out the screen. */
+  maxScale?: number;
 }
 
 export function AppText({
@@ -18,6 +20,7 @@ export function AppText({
   tone,
   align,
   fill,
+  maxScale,
   style,
   ...text
 }: AppTextProps): ReactElement {
@@ -27,5 +30,6 @@ export function AppText({
     maxWidth: '100%',
     ...(fill ? { flex: 1 } : { flexShrink: 1, minWidth: 0 }),
   };
-  return <Text {...text} style={[textStyles[variant], look, style]} />;
+  const cap = maxScale ? { maxFontSizeMultiplier: maxScale, dataSet: { maxFontScale: maxScale } } : null;
+  return <Text {...text} {...cap} style={[textStyles[variant], look, style]} />;
 }

@@ -9,7 +9,7 @@ import { unitOf } from './answerText';
 
 const PRESSURES = ['systolic', 'diastolic'] as const;
 const LONGEST_NUMBER = 12;
-/** Boxes grow with her text size, as far as lets two of them fit a small phone. */
+/** Boxes and their digits grow with her text size, as far as lets two of them fit a small phone. */
 const WIDEST_SCALE = 1.5;
 type Pressure = (typeof PRESSURES)[number];
 
@@ -62,7 +62,7 @@ export function MeasurementRow(props: MeasurementRowProps): ReactElement {
               inputMode="decimal"
               autoComplete="off"
               selectTextOnFocus
-              maxFontSizeMultiplier={2}
+              maxFontSizeMultiplier={WIDEST_SCALE}
               maxLength={LONGEST_NUMBER}
               value={String((part ? pair?.[part] : typed) ?? '')}
               onChangeText={(text) => onChange(part ? { ...pair, [part]: text } : text)}

@@ -23,7 +23,7 @@ export const screenBody: ViewStyle = {
 };
 
 /** A longer title, such as a patient's name, is set smaller so that the header leaves room for the body. */
-const LONG_TITLE = 18;
+const LONG_TITLE = { length: 18, look: { variant: 'heading', maxScale: 1.4 } } as const;
 
 interface ScreenFrameProps {
   title: string;
@@ -52,7 +52,7 @@ export function ScreenFrame(props: ScreenFrameProps): ReactElement {
           <Inline wrap style={styles.header}>
             {back && <Button iconOnly icon="chevron-left" variant="plain" label={words.common.back} onPress={goBack} />}
             <Column gap="none" style={styles.titles}>
-              <AppText variant={title.length > LONG_TITLE ? 'heading' : 'title'} role="heading">
+              <AppText variant="title" role="heading" {...(title.length > LONG_TITLE.length && LONG_TITLE.look)}>
                 {title}
               </AppText>
               {subtitle ? <AppText color="secondary">{subtitle}</AppText> : null}

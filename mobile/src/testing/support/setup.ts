@@ -11,6 +11,16 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-community/netinfo', () => require('./standIns/netInfo').netInfoModule);
+jest.mock('expo', () => {
+  const actual = jest.requireActual('expo');
+  const requireOptionalNativeModule = (name) =>
+    name === 'SystemLocation' && require('react-native').Platform.OS === 'android'
+      ? require('./standIns/location').systemLocationModule
+      : actual.requireOptionalNativeModule(name);
+  return new Proxy(actual, {
+    get: (module, key) => (key === 'requireOptionalNativeModule' ? requireOptionalNativeModule : module[key]),
+  });
+});
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
   const expoConfig = { scheme: 'homenursing', extra: { apiUrl: require('./host').host.network.url } };
@@ -34,7 +44,10 @@ jest.mock('expo-secure-store', () =>
 jest.mock('expo-sqlite', () => require('./standIns/sqlite').sqliteModule);
 jest.mock('expo-task-manager', () => require('./standIns/location').taskManagerModule);
 jest.mock('react-native-maps', () => require('./standIns/maps').mapsModule);
-jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => require('./standIns/drawing').svgViewModule);
+jest.mock(
+  'react-native-svg/lib/commonjs/fabric/NativeSvgViewModule',
+  () => require('./standIns/drawing').svgViewModule,
+);
 jest.mock('react-native-webrtc', () => require('./standIns/webrtc').webrtcModule);
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('socket.io-client', () => require('./standIns/socket').socketModule);

@@ -1,13 +1,20 @@
 import { waitFor } from '@testing-library/react-native';
+import { startLocationUpdatesAsync } from 'expo-location';
+import { Platform } from 'react-native';
 
+import { completeVisit } from '@/src/services/care';
 import { recordOnVisit } from '@/src/services/outbox/phoneOutbox';
 import { refreshVisit } from '@/src/services/outbox/uploads';
 import { beginSession, endSession } from '@/src/services/session';
-import { backend, DOOR, gps } from '@/src/testing/support';
+import { backend, DOOR, gps, HOME, SIGNATURE_SVG } from '@/src/testing/support';
+import { host } from '@/src/testing/support/host';
 
 import { trackVisits } from '../tracking';
 
-const expectTracking = (isOn) => waitFor(() => expect(Boolean(gps.backgroundUpdates())).toBe(isOn));
+async function expectTracking(isOn) {
+  await waitFor(() => expect(Boolean(gps.backgroundUpdates())).toBe(isOn));
+  expect(gps.watcherCount()).toBe(isOn && Platform.OS === 'android' ? 1 : 0);
+}
 
 let stopFollowing;
 afterEach(() => stopFollowing());
@@ -22,12 +29,15 @@ async function startWith(lastStep) {
   return { nurse, id, record: (entry) => recordOnVisit(nurse.id, id, entry) };
 }
 
-test('the route is logged from Depart until she cancels', async () => {
+test('the route is logged from Depart until she cancels, without the position from before', async () => {
   const { nurse, id, record } = await startWith('contact');
   await expectTracking(false);
 
   await record({ type: 'step', step: 'depart', payload: {}, fix: null });
   await expectTracking(true);
+  await gps.moveTo(HOME, 600_000);
+  // On Android, that leaves only the system's own providers.
+  gps.hangs = Platform.OS === 'android';
   await gps.moveTo(DOOR);
 
   await record({ type: 'cancel', reason: 'Nobody home' });
@@ -36,14 +46,24 @@ test('the route is logged from Depart until she cancels', async () => {
 });
 
 const WAYS_OUT = {
+  'she completes': async ({ nurse, id }) => {
+    const png = await host.sharp(Buffer.from(SIGNATURE_SVG)).png().toBuffer();
+    await completeVisit(nurse.id, id, `data:image/png;base64,${png.toString('base64')}`, null);
+  },
   "she can't finish": ({ record }) => record({ type: 'incident', kind: 'cannot_finish', note: 'Unsafe' }),
   'the operator cancels': ({ id }) => backend.cancelOrder(id).then(() => refreshVisit(id)),
   'she signs out': ({ nurse }) => endSession(nurse.token),
 };
 
 test.each(Object.entries(WAYS_OUT))('tracking resumes at start-up, and stops when %s', async (_way, leave) => {
-  const visit = await startWith('depart');
+  const visit = await startWith('checklist');
   await expectTracking(true);
   await leave(visit);
+  await expectTracking(false);
+});
+
+test('a task that outlived its visit is stopped at start-up', async () => {
+  await startLocationUpdatesAsync('visit-route', {});
+  await startWith('complete');
   await expectTracking(false);
 });
