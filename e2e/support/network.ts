@@ -17,6 +17,8 @@ export interface Network {
   requests: string[];
   /** Cuts the API and the socket. The app's own files still load, as they would from a phone's storage. */
   cut: () => void;
+  /** A dead spot: like `cut`, but new calls hang instead of failing, and stay hung after `restore`. */
+  stall: () => void;
   restore: () => void;
   /** Spoils the next API call that matches, in the form of `requests`. */
   failNext: (pattern: RegExp, fault: Fault) => void;
@@ -29,6 +31,7 @@ export async function startNetwork(serverUrl: string): Promise<Network> {
   const faults: { pattern: RegExp; fault: Fault }[] = [];
   const inFlight = new Set<{ destroy: () => void }>();
   let isCut = false;
+  let isStalled = false;
 
   function takeFault({ method, url = '' }: IncomingMessage): Fault | undefined {
     if (!url.startsWith('/api/')) return undefined;
@@ -41,7 +44,7 @@ export async function startNetwork(serverUrl: string): Promise<Network> {
     const { method, url: path = '', headers } = request;
     const fault = takeFault(request);
     if (LIVE_PATHS.test(path)) {
-      if (isCut) return void response.destroy();
+      if (isCut) return void (isStalled || response.destroy());
       inFlight.add(response.once('close', () => inFlight.delete(response)));
     }
     if (fault === 'hang') return;
@@ -77,7 +80,11 @@ export async function startNetwork(serverUrl: string): Promise<Network> {
     url: await listenOnLoopback(proxy),
     requests,
     cut,
-    restore: () => void (isCut = false),
+    stall: () => {
+      cut();
+      isStalled = true;
+    },
+    restore: () => void (isCut = isStalled = false),
     failNext: (pattern, fault) => void faults.push({ pattern, fault }),
     close: () => {
       cut();

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
 import { useNurseId } from '@/src/context/NurseContext';
-import { uploads } from '@/src/i18n/wording/uploads';
+import { describeFailure } from '@/src/i18n/failures';
 import type { Correction } from '@/src/services/outbox/corrections';
 import { correctUpload } from '@/src/services/outbox/phoneOutbox';
-import { storeFailureKind } from '@/src/services/store/storeFailure';
 import { buzz } from '@/src/utils/haptics';
 
 export interface Correcting {
@@ -20,11 +19,12 @@ export function useCorrection(orderId: string, itemId: string): Correcting {
   async function correct(how: Correction): Promise<boolean> {
     try {
       await correctUpload(nurseId, orderId, itemId, how);
+      setProblem(null);
       buzz('success');
       return true;
     } catch (error) {
       buzz('error');
-      setProblem(storeFailureKind(error) === 'disk_full' ? uploads.diskFull : uploads.notSaved);
+      setProblem(describeFailure(error));
       return false;
     }
   }

@@ -5,15 +5,22 @@ import { serverOrigin } from '@/src/config/server';
 import type { Unsubscribe } from '@/src/utils/observable';
 
 import { api } from './api';
-import { online, reportReachability, requestCatchUp } from './connection';
+import { online, reportReachability, requestCatchUp, uploadsWaiting } from './connection';
+import { keepProbing, PROBE_PAUSE_MS } from './probing';
 import { readSetting, writeSetting } from './settings';
 
-const PROBE_EVERY_MS = 2000;
 const PROBE_TIMEOUT_MS = 8000;
 
 /** The HTTP client reports the outcome. */
-export async function probeServer(): Promise<void> {
-  await api.get('/health', { timeout: PROBE_TIMEOUT_MS }).catch(() => undefined);
+export async function probeServer(signal?: AbortSignal): Promise<void> {
+  await api.get('/health', { timeout: PROBE_TIMEOUT_MS, signal }).catch(() => undefined);
+}
+
+/** Null while there is nothing to find out, and in the background, where the uploads' own retries are enough. */
+function probePause(hasNetwork: boolean): number | null {
+  if (online.get() || AppState.currentState === 'background') return null;
+  if (!hasNetwork) return PROBE_PAUSE_MS.noNetwork;
+  return uploadsWaiting.get() ? PROBE_PAUSE_MS.uploadsWaiting : PROBE_PAUSE_MS.idle;
 }
 
 /** Keeps `online` true to life, and asks for a catch-up whenever something may have been missed. */
@@ -21,20 +28,35 @@ export function watchConnection(): Unsubscribe {
   // NetInfo's own probe would go to Google, which a phone in China can't reach.
   NetInfo.configure({ reachabilityUrl: `${serverOrigin}/api/health`, reachabilityShouldRun: () => false });
 
-  let probing = false;
-  const timer = setInterval(async () => {
-    if (online.get() || probing || AppState.currentState === 'background') return;
-    probing = true;
-    await probeServer();
-    probing = false;
-  }, PROBE_EVERY_MS);
+  let hasNetwork = true;
+  let probing: { pauseMs: number | null; stop?: Unsubscribe } = { pauseMs: null };
+  function setPace(): void {
+    const pauseMs = probePause(hasNetwork);
+    if (pauseMs === probing.pauseMs) return;
+    probing.stop?.();
+    probing = { pauseMs, stop: pauseMs === null ? undefined : keepProbing(probeServer, pauseMs) };
+  }
 
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && requestCatchUp());
-  const stopNetInfo = NetInfo.addEventListener(() => void probeServer());
-  const stopOnline = online.subscribe((isOnline) => {
-    void writeSetting('offline', !isOnline);
-    if (isOnline) requestCatchUp();
+  const appState = AppState.addEventListener('change', (state) => {
+    setPace();
+    if (state === 'active') requestCatchUp();
   });
+  const subscriptions = [
+    () => appState.remove(),
+    NetInfo.addEventListener(({ isConnected }) => {
+      hasNetwork = isConnected !== false;
+      setPace();
+      void probeServer();
+    }),
+    uploadsWaiting.subscribe(setPace),
+    online.subscribe((isOnline) => {
+      setPace();
+      void writeSetting('offline', !isOnline);
+      if (isOnline) requestCatchUp();
+    }),
+    () => probing.stop?.(),
+  ];
+  setPace();
   // A start in the basement where the app last closed says "offline" at once, not after a timeout.
   void readSetting('offline').then((wasOffline) => {
     if (!wasOffline) return;
@@ -42,10 +64,5 @@ export function watchConnection(): Unsubscribe {
     void probeServer();
   });
 
-  return () => {
-    clearInterval(timer);
-    foreground.remove();
-    stopNetInfo();
-    stopOnline();
-  };
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -4,7 +4,6 @@ import { RefreshControl, ScrollView } from 'react-native';
 
 import { PlannedVisitCard } from '@/src/components/orders/PlannedVisitCard';
 import { Button, LoadStatus, Placeholder, screenBody, ScreenFrame } from '@/src/components/shared';
-import { UploadSummary } from '@/src/components/uploads/UploadSummary';
 import { AppText } from '@/src/design-system';
 import { useObserved } from '@/src/hooks/useObserved';
 import { useOpenVisits } from '@/src/hooks/useOpenVisits';
@@ -26,7 +25,6 @@ export default function MyVisitsScreen(): ReactElement {
     <ScreenFrame scroll={false} title={wording.title}>
       <ScrollView contentContainerStyle={screenBody} refreshControl={<RefreshControl {...pull} />}>
         <LoadStatus of={{ data, failure, isOffline, savedAt: refreshedAt ?? undefined, refresh: pull.onRefresh }} />
-        <UploadSummary />
         {visits.map((visit, index) => (
           <Fragment key={visit.order.id}>
             {days[index] !== days[index - 1] && (

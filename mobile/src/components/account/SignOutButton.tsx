@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button, Notice, Sheet, showToast } from '@/src/components/shared';
@@ -16,12 +17,20 @@ export function SignOutButton(): ReactElement {
   const nurseId = useNurseId();
   const { data: unsent, mutate: ask, reset: stay } = useMutation({ mutationFn: () => countUnsent(nurseId), onError });
   const leaving = useMutation({ mutationFn: signOutOfPhone, onError });
+  function review(): void {
+    stay();
+    router.push('/uploads');
+  }
   return (
     <>
       <Button variant="secondary" icon="sign-out" label={wording.action} onPress={() => ask()} />
       {unsent && (
         <Sheet title={wording.title} onClose={stay}>
-          {unsent.items > 0 && <Notice tone="warning" text={wording.unsent(unsent.items)} />}
+          {unsent.items > 0 && (
+            <Notice tone="warning" text={wording.unsent(unsent.items)}>
+              <Button variant="plain" label={words.uploads.review} onPress={review} />
+            </Notice>
+          )}
           {unsent.visitUnderWay && <Notice tone="warning" text={wording.underWay} />}
           <AppText>{unsent.items > 0 || unsent.visitUnderWay ? wording.kept : wording.help}</AppText>
           <Button variant="secondary" label={wording.stay} onPress={stay} />

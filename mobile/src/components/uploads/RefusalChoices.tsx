@@ -25,7 +25,7 @@ export function RefusalChoices({ orderId, refused }: { orderId: string; refused:
     const reason = refused.refusal ? describeRefusal(refused.refusal) : uploads.status.refused;
     const isSaved = await correct({ action, note: (note.trim() || reason).slice(0, LIMITS.noteLength) });
     setChosen(null);
-    if (isSaved && reopensVisit) router.navigate(`/visit/${orderId}`);
+    if (isSaved && reopensVisit) router.dismissTo(`/visit/${orderId}`);
   }
 
   return (
@@ -39,7 +39,7 @@ export function RefusalChoices({ orderId, refused }: { orderId: string; refused:
           onPress={() => setChosen(remedy)}
         />
       ))}
-      <Button label={uploads.tryAgain} variant="secondary" onPress={() => void correct({ action: 'retry' })} />
+      <Button label={uploads.tryAgain} variant="plain" onPress={() => void correct({ action: 'retry' })} />
       {chosen && (
         <Sheet title={chosen.title} onClose={() => setChosen(null)}>
           <AppText color="secondary">{chosen.help}</AppText>
@@ -48,10 +48,10 @@ export function RefusalChoices({ orderId, refused }: { orderId: string; refused:
             value={note}
             onChangeText={setNote}
             maxLength={LIMITS.noteLength}
-            error={lacksNote ? uploads.noteRequired : undefined}
+            error={lacksNote && !note.trim() ? uploads.noteRequired : undefined}
             multiline
           />
-          <Button label={chosen.confirm} onPress={() => void confirm(chosen)} />
+          <Button large label={chosen.confirm} onPress={() => void confirm(chosen)} />
         </Sheet>
       )}
     </Column>

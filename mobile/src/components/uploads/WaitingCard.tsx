@@ -1,31 +1,65 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Card } from '@/src/components/shared/Card';
-import { AppText, Column, Inline } from '@/src/design-system';
+import { Card, Notice, Tappable } from '@/src/components/shared';
+import { AppText, colors, Column, gaps, Icon, Inline, sizes } from '@/src/design-system';
 import { formatDayAndTime, formatTime } from '@/src/i18n/dates';
-import type { VisitView } from '@/src/services/outbox/visitView';
+import { uploads } from '@/src/i18n/wording/uploads';
+import type { VisitView, WaitingItem } from '@/src/services/outbox/visitView';
 
-import { nameOfItem } from './describeUpload';
+import { describeRefusal, nameOfItem } from './describeUpload';
 import { RefusalChoices } from './RefusalChoices';
 import { SyncMark } from './SyncMark';
 
+function WaitingRow({ orderId, entry }: { orderId: string; entry: WaitingItem }): ReactElement {
+  const { item, status, refusal } = entry;
+  return (
+    <Column gap="sm" style={styles.row}>
+      <Inline gap="sm" wrap>
+        <AppText color="secondary">{formatTime(item.at)}</AppText>
+        <AppText variant="strong" style={styles.name}>
+          {nameOfItem(item)}
+        </AppText>
+        <SyncMark state={{ status, refusal: null }} />
+      </Inline>
+      {refusal && (
+        <>
+          <Notice tone="danger" text={describeRefusal(refusal)} />
+          <RefusalChoices orderId={orderId} refused={entry} />
+        </>
+      )}
+    </Column>
+  );
+}
+
 /** What waits on one visit, in the order that she recorded it. */
 export function WaitingCard({ visit: { order, waiting } }: { visit: VisitView }): ReactElement {
+  const isHeldUp = waiting.slice(0, -1).some(({ refusal }) => refusal);
   return (
     <Card>
-      <Column gap="xs">
-        <AppText variant="heading">{order.patientName}</AppText>
-        <AppText color="secondary">{`${order.itemName} · ${formatDayAndTime(order.requestedAt)}`}</AppText>
-      </Column>
+      <Tappable onPress={() => router.dismissTo(`/visit/${order.id}`)}>
+        <Inline>
+          <Column fill gap="none">
+            <AppText variant="heading">{order.patientName}</AppText>
+            <AppText color="secondary">{`${order.itemName} · ${formatDayAndTime(order.requestedAt)}`}</AppText>
+          </Column>
+          <Icon name="chevron-right" size="iconSmall" />
+        </Inline>
+      </Tappable>
       {waiting.map((entry) => (
-        <Column key={entry.item.id} gap="sm">
-          <Inline justify="space-between" gap="xs" wrap>
-            <AppText variant="strong">{`${formatTime(entry.item.at)} ${nameOfItem(entry.item)}`}</AppText>
-            <SyncMark state={entry} />
-          </Inline>
-          {entry.refusal && <RefusalChoices orderId={order.id} refused={entry} />}
-        </Column>
+        <WaitingRow key={entry.item.id} orderId={order.id} entry={entry} />
       ))}
+      {isHeldUp && (
+        <AppText variant="caption" color="secondary">
+          {uploads.heldUp}
+        </AppText>
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingTop: gaps.sm, borderTopWidth: sizes.hairline, borderColor: colors.hairline },
+  name: { flexGrow: 1 },
+});

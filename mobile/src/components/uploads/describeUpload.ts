@@ -2,6 +2,7 @@ import type { ApiError } from '@home-nursing/domain';
 
 import { common } from '@/src/i18n/wording/common';
 import { uploads } from '@/src/i18n/wording/uploads';
+import type { Unsent } from '@/src/services/chat/unsentMessages';
 import type { OutboxItem } from '@/src/services/outbox/items';
 import type { VisitView } from '@/src/services/outbox/visitView';
 
@@ -30,15 +31,19 @@ export function describeRefusal({ code, message, distanceM = 0 }: ApiError): str
   return known[code] ?? common.failure.refused(message);
 }
 
-/** The one line that says what waits on these visits, or null if nothing does. */
-export function summariseUploads(visits: readonly VisitView[]): { line: string; hasRefusal: boolean } | null {
-  const [only, ...others] = visits.filter(({ waiting }) => waiting.length > 0);
-  if (!only) return null;
-  const items = visits.flatMap(({ waiting }) => waiting);
+export interface UploadLine {
+  line: string;
+  hasRefusal: boolean;
+}
+
+/** The one line that says what waits of these visits and messages, or null if nothing does. */
+export function summariseUploads(visits: readonly VisitView[], messages: readonly Unsent[]): UploadLine | null {
+  const items = [...visits.flatMap(({ waiting }) => waiting), ...messages];
+  if (items.length === 0) return null;
   const refused = items.filter(({ refusal }) => refusal).length;
   if (refused > 0) return { line: uploads.refusedCount(refused), hasRefusal: true };
-  const state = others.length === 0 ? only.progress.state : undefined;
-  const ended = state === 'completed' ? uploads.completedWaiting : uploads.cancelledWaiting;
-  const say = state === 'completed' || state === 'cancelled' ? ended : uploads.waiting;
+  const [only, ...others] = visits.filter(({ waiting }) => waiting.length > 0);
+  const state = others.length === 0 ? only?.progress.state : undefined;
+  const say = state === 'completed' || state === 'cancelled' ? uploads.endedWaiting[state] : uploads.waiting;
   return { line: say(items.length), hasRefusal: false };
 }

@@ -1,18 +1,25 @@
 import { inBothLanguages } from '../language';
 
 const items = (count: number): string => (count === 1 ? '1 item' : `${count} items`);
+const messages = (count: number): string => (count === 1 ? '1 message' : `${count} messages`);
 
 export const uploads = inBothLanguages(
   {
     title: 'Uploads',
     status: { unsynced: 'Unsynced', uploading: 'Uploading', synced: 'Synced', refused: 'Refused' },
     waiting: (count: number) => `Saved on this phone, ${items(count)} to upload`,
-    completedWaiting: (count: number) => `Completed on this phone, ${items(count)} to upload`,
-    cancelledWaiting: (count: number) => `Cancelled on this phone, ${items(count)} to upload`,
-    refusedCount: (count: number) => `The server refused ${items(count)}. Nothing is lost.`,
+    endedWaiting: {
+      completed: (count: number) => `Completed on this phone, ${items(count)} to upload`,
+      cancelled: (count: number) => `Cancelled on this phone, ${items(count)} to upload`,
+    },
+    refusedCount: (count: number) => `The server refused ${items(count)}, still safe on this phone`,
     review: 'Review',
     retryNow: 'Retry now',
     offline: "Can't reach the server. These are safe on this phone, and upload by themselves when it answers.",
+    stillOffline: 'Still no answer from the server.',
+    heldUp: 'Later steps and photos of this visit wait until you have dealt with the refused one.',
+    messagesWaiting: (count: number) => `${messages(count)} to send`,
+    messagesRefused: (count: number) => `${messages(count)} not delivered`,
     allUploaded: 'Everything is uploaded',
     allUploadedHelp: 'The server has all that you recorded on your visits.',
     item: {
@@ -46,7 +53,7 @@ export const uploads = inBothLanguages(
     },
     tryAgain: 'Try again',
     note: 'Note for the operator',
-    noteRequired: 'Say why you were at the address.',
+    noteRequired: 'Write a note, such as "Indoors, weak signal".',
     override: {
       title: 'Add a note',
       help: 'Say why your position was off. Your arrival keeps its time, and the operator sees the note.',
@@ -79,12 +86,18 @@ export const uploads = inBothLanguages(
     title: '上传',
     status: { unsynced: '未同步', uploading: '上传中', synced: '已同步', refused: '被拒绝' },
     waiting: (count) => `已保存在本机，${count} 项待上传`,
-    completedWaiting: (count) => `已在本机完成，${count} 项待上传`,
-    cancelledWaiting: (count) => `已在本机取消，${count} 项待上传`,
-    refusedCount: (count) => `服务器拒绝了 ${count} 项，内容未丢失。`,
+    endedWaiting: {
+      completed: (count) => `已在本机完成，${count} 项待上传`,
+      cancelled: (count) => `已在本机取消，${count} 项待上传`,
+    },
+    refusedCount: (count) => `服务器拒绝了 ${count} 项，内容仍保存在本机`,
     review: '查看',
     retryNow: '立即重试',
     offline: '无法连接服务器。以下内容已保存在本机，恢复连接后会自动上传。',
+    stillOffline: '服务器仍无响应。',
+    heldUp: '处理被拒绝的内容后，此次上门的后续步骤和照片才会上传。',
+    messagesWaiting: (count) => `${count} 条消息待发送`,
+    messagesRefused: (count) => `${count} 条消息未送达`,
     allUploaded: '已全部上传',
     allUploadedHelp: '您的上门记录均已保存到服务器。',
     item: {
@@ -118,7 +131,7 @@ export const uploads = inBothLanguages(
     },
     tryAgain: '重新发送',
     note: '给平台的说明',
-    noteRequired: '请说明您确已到达的情况。',
+    noteRequired: '请填写说明，例如“在室内，信号弱”。',
     override: {
       title: '补充说明',
       help: '请说明定位偏差的原因。到达时间保持不变，平台会看到此说明。',

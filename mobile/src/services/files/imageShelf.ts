@@ -19,7 +19,7 @@ export interface ImageOwner {
 }
 
 export interface ImageShelf extends Omit<PrivateFiles, 'save'> {
-  /** Rejects with a `StoreFailure`. The image leaves the phone with its order's visit or drafts. */
+  /** Rejects with a `StoreFailure`. The image stays while its visit is on the phone or a draft names it. */
   keep: (owner: ImageOwner, name: string, sourceUri: string) => Promise<void>;
 }
 

@@ -1,6 +1,6 @@
 import type { Order } from '@home-nursing/domain';
 
-import { online } from '@/src/services/connection';
+import { online, uploadsWaiting } from '@/src/services/connection';
 import { session } from '@/src/services/session';
 import { createObservable, type Observable, type Unsubscribe } from '@/src/utils/observable';
 
@@ -49,6 +49,7 @@ export function followVisits({ visits, uploading }: Outbox): void {
         ({ order: one }, { order: other }) =>
           Date.parse(one.requestedAt) - Date.parse(other.requestedAt) || (one.id < other.id ? -1 : 1),
       );
+    uploadsWaiting.set(next.some(({ waiting }) => waiting.some(({ refusal }) => !refusal)));
     const shown = current.get();
     if (shown?.length !== next.length || next.some((view, index) => view !== shown[index])) current.set(next);
   }

@@ -68,12 +68,18 @@ export function createRecorder(parts: OutboxParts): RecordOnVisit {
     // The file goes first: a kill in between leaves a stray file, never an item without its image.
     if (image && 'uri' in entry) await images.keep({ nurseId, orderId }, image, entry.uri);
     let verdict = NOT_HERE;
-    await ledger.change(nurseId, orderId, (visit) => {
-      if (visit) verdict = judge(visit, item);
-      if (!visit || !verdict.ok) return visit;
-      return withAppended(visit, item.type === 'step' ? { ...item, reached: verdict.progress.state } : item);
-    });
-    if (image && !verdict.ok) await images.remove(image);
+    let isQueued = false;
+    try {
+      await ledger.change(nurseId, orderId, (visit) => {
+        if (visit) verdict = judge(visit, item);
+        if (!visit || !verdict.ok) return visit;
+        return withAppended(visit, item.type === 'step' ? { ...item, reached: verdict.progress.state } : item);
+      });
+      isQueued = verdict.ok;
+    } finally {
+      // On a full disk the file would take the very room that she needs. What can't go now goes with the visit.
+      if (image && !isQueued) await images.remove(image).catch(() => undefined);
+    }
     return verdict;
   }
 

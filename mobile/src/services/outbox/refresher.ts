@@ -39,10 +39,12 @@ export function createRefresher({ ledger, api, account }: OutboxParts): Refreshe
   async function fetchVisit({ nurseId, token }: Account, orderId: string): Promise<void> {
     // Only what was acknowledged before the request left is sure to be in its reply.
     const acknowledged = ledger.find(nurseId, orderId)?.queue.filter(({ synced }) => synced) ?? [];
-    const fetched = await api.get<ServiceRecord>(`/records/${orderId}`, { token }).catch((error: unknown) => {
-      if (refusalOf(error)?.code !== 'not_found') throw error;
-      return null;
-    });
+    const fetched = await api
+      .get<ServiceRecord>(`/records/${encodeURIComponent(orderId)}`, { token })
+      .catch((error: unknown) => {
+        if (refusalOf(error)?.code !== 'not_found') throw error;
+        return null;
+      });
     await ledger.change(nurseId, orderId, (visit) => {
       if (account.get()?.nurseId !== nurseId) return visit;
       if (fetched?.order.kind !== 'visit') return visit && unsentOf(visit).length > 0 ? visit : undefined;

@@ -1,5 +1,5 @@
 import { logError } from '@/src/logging/log';
-import { onCatchUp, online } from '@/src/services/connection';
+import { onCatchUp } from '@/src/services/connection';
 import { realtime } from '@/src/services/realtime';
 import { session } from '@/src/services/session';
 import { readSavedCopy, writeSavedCopy } from '@/src/services/store/savedCopies';
@@ -49,7 +49,7 @@ export async function refreshVisit(orderId: string): Promise<void> {
   await (await phoneOutbox()).refreshVisit(orderId);
 }
 
-export function retryUploads(): void {
+function retryUploads(): void {
   phoneOutbox()
     .then((outbox) => outbox.retryNow())
     .catch((error: unknown) => logError('store unavailable', error));
@@ -75,7 +75,6 @@ export function startUploads(): Unsubscribe {
       refreshState.set(NOT_YET);
       void refreshVisits();
     }),
-    online.subscribe((isOnline) => isOnline && retryUploads()),
     onCatchUp(catchUp),
     realtime.on('order:updated', ({ id }) => void refreshVisit(id).catch(refreshVisits)),
     () => clearInterval(sweeper),

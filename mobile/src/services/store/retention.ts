@@ -7,6 +7,6 @@ export const RETENTION_MS = {
   savedCopy: DAY_MS,
   /** Drafts that belong to no visit on this phone, such as a consultation's, from their last change. */
   looseDraft: 7 * DAY_MS,
-  /** Images that belong to no visit or draft on this phone. */
+  /** Images that belong to no visit on this phone, and that no draft names. */
   looseImage: DAY_MS,
 } as const;

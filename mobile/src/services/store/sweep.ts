@@ -6,11 +6,11 @@ import { RETENTION_MS } from './retention';
 export const UNSENT_MESSAGES_DRAFT = 'unsent-messages';
 
 const HAS_NO_VISIT = '(nurse_id, order_id) NOT IN (SELECT nurse_id, order_id FROM visits)';
-const HAS_NO_DRAFT = '(nurse_id, order_id) NOT IN (SELECT nurse_id, order_id FROM drafts)';
+const IS_IN_NO_DRAFT = 'NOT EXISTS (SELECT 1 FROM drafts WHERE instr(drafts.value, images.name))';
 const HOLDS_MESSAGES = `name = '${UNSENT_MESSAGES_DRAFT}' AND value <> '[]'`;
 
 async function removeLooseImages(store: Database, images: ImageShelf, ...[where, ...params]: Statement): Promise<void> {
-  const sql = `SELECT name FROM images WHERE ${HAS_NO_VISIT} AND ${HAS_NO_DRAFT} AND ${where}`;
+  const sql = `SELECT name FROM images WHERE ${HAS_NO_VISIT} AND ${IS_IN_NO_DRAFT} AND ${where}`;
   for (const { name } of await store.read<{ name: string }>(sql, ...params)) await images.remove(name);
 }
 
@@ -19,11 +19,14 @@ async function emptyLog(store: Database): Promise<void> {
   await store.read('PRAGMA wal_checkpoint(TRUNCATE)');
 }
 
-/** Removes what has outlived its time, whoever it belongs to. */
+/** Removes what has outlived its time, whoever it belongs to. Unsent messages wait for as long as it takes. */
 export async function sweepExpired(store: Database, images: ImageShelf, now: number): Promise<void> {
   await store.write(
     ['DELETE FROM saved_copies WHERE saved_at <= ?', now - RETENTION_MS.savedCopy],
-    [`DELETE FROM drafts WHERE ${HAS_NO_VISIT} AND saved_at <= ?`, now - RETENTION_MS.looseDraft],
+    [
+      `DELETE FROM drafts WHERE ${HAS_NO_VISIT} AND NOT (${HOLDS_MESSAGES}) AND saved_at <= ?`,
+      now - RETENTION_MS.looseDraft,
+    ],
   );
   await removeLooseImages(store, images, 'saved_at <= ?', now - RETENTION_MS.looseImage);
   await emptyLog(store);
