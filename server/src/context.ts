@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import type { Sessions } from './auth/sessions';
 import type { Background } from './background';
 import type { TermsCache } from './catalogue/terms';
-import type { Db } from './db/tables';
+import type { Database } from './db';
 import type { Realtime } from './realtime/realtime';
 import type { Settings } from './settings';
 import type { RecentVisits } from './visits/recentVisits';
@@ -16,9 +16,8 @@ export interface OrderChange {
 }
 
 /** What every part of a running server shares. */
-export interface Context {
+export interface Context extends Database {
   settings: Settings;
-  db: Db;
   log: Logger;
   background: Background;
   sessions: Sessions;

@@ -52,10 +52,11 @@ async function createContext(settings: Settings, options: ServerOptions): Promis
     throw new SetupError('CODE_WEBHOOK_URL is not set. Give it the address that delivers sign-in codes.');
   }
   const log = createLog(settings.logLevel, options.logTo);
-  const db = await openDatabase(settings, log, options.snapshot);
+  const { db, sharedCommits } = await openDatabase(settings, log, options.snapshot);
   const context: Context = {
     settings,
     db,
+    sharedCommits,
     log,
     background: new Background(log),
     sessions: new Sessions(db),

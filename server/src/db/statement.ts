@@ -1,4 +1,5 @@
 import { CompiledQuery } from 'kysely';
+import pg from 'pg';
 
 import type { Db } from './tables';
 
@@ -8,4 +9,9 @@ export function statement<Params extends unknown[], Result>(
 ): (db: Db, ...parameters: Params) => Promise<Result[]> {
   const compiled = CompiledQuery.raw(text);
   return async (db, ...parameters) => (await db.executeQuery<Result>({ ...compiled, parameters })).rows;
+}
+
+/** Whether a statement failed on this constraint. */
+export function breaks(error: unknown, constraint: string): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === constraint;
 }

@@ -1,14 +1,13 @@
 import { canReschedule, heldTime, MINUTE_MS, TRAVEL_MINUTES, type Clash } from '@home-nursing/domain';
 
 import type { Context } from '../context';
-import { statement } from '../db/statement';
+import { breaks, statement } from '../db/statement';
 import type { Db } from '../db/tables';
-import { hasErrorCode, invalidField, Refusal } from '../errors';
+import { invalidField, Refusal } from '../errors';
 import { findClash, selectViewers } from '../matching/offers';
 import { MATCHES, orderTimeColumns } from '../matching/rule';
-import { findOrder, ORDER_COLUMNS, readOwnOrder, type ShownOrder } from './queries';
+import { ORDER_COLUMNS, readOwnOrder, type ShownOrder } from './queries';
 
-const EXCLUSION_VIOLATION = '23P01';
 /** A time agreed on the phone as "now" has gone by when it is entered. */
 const RESCHEDULE_GRACE_MS = 30 * MINUTE_MS;
 
@@ -27,8 +26,8 @@ const claim = statement<[string, string], ShownOrder>(`
     and (select true from orders b where b.nurse_id = n.id and b.ended_at is null and b.held && ${HELD} limit 1) is null
   returning ${RETURNED}`);
 
-const selectMatch = statement<[string, string], object>(
-  `select from nurses n, orders o where n.id = $1 and o.id = $2 and ${MATCHES}`,
+const selectWithMatch = statement<[string, string], ShownOrder & { matches: boolean | null }>(
+  `select ${RETURNED}, ${MATCHES} as matches from nurses n, orders o where n.id = $1 and o.id = $2`,
 );
 
 async function refuseClash(db: Db, nurseId: string, wanted: Omit<Clash, 'itemName'>): Promise<void> {
@@ -43,27 +42,25 @@ async function tryClaim(db: Db, nurseId: string, orderId: string): Promise<Shown
   try {
     return (await claim(db, nurseId, orderId))[0];
   } catch (error) {
-    if (hasErrorCode(error, EXCLUSION_VIOLATION)) return undefined;
+    if (breaks(error, 'no_overlap')) return undefined;
     throw error;
   }
 }
 
 /** One statement checks the match and the overlap, and claims. Only a refusal needs more, to say why. */
 export async function acceptOrder(context: Context, nurseId: string, orderId: string): Promise<ShownOrder> {
-  const { db, orderChanges, recentVisits } = context;
+  const { db, sharedCommits, orderChanges, recentVisits } = context;
   for (let attempt = 0; attempt < 3; attempt++) {
-    const won = await tryClaim(db, nurseId, orderId);
+    const won = await tryClaim(sharedCommits, nurseId, orderId);
     if (won) {
       if (won.kind === 'visit') recentVisits.remember(nurseId, orderId, { ...won, flags: [] });
       orderChanges.emit('changed', { change: 'accepted', order: won });
       return won;
     }
-    // In this order, so that a second tap of hers that wins meanwhile isn't mistaken for a failed match.
-    const matches = (await selectMatch(db, nurseId, orderId)).length > 0;
-    const order = await findOrder(db, orderId);
+    const [order] = await selectWithMatch(db, nurseId, orderId);
     if (order?.nurseId === nurseId) return order;
     if (order?.state !== 'open') throw new Refusal('taken', 'Order already taken');
-    if (!matches) break;
+    if (!order.matches) break;
     await refuseClash(db, nurseId, order);
     // Whatever stood in the way has just gone.
   }

@@ -33,7 +33,7 @@ export const ORDER_COLUMNS = [
 ] as const;
 export type ShownOrder = Pick<StoredOrder, (typeof ORDER_COLUMNS)[number]>;
 
-export function findOrder(db: Db, id: string): Promise<StoredOrder | undefined> {
+function findOrder(db: Db, id: string): Promise<StoredOrder | undefined> {
   return db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirst();
 }
 

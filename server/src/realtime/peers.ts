@@ -10,7 +10,7 @@ export async function joinPeers(
   databaseUrl: string,
 ): Promise<() => Promise<void>> {
   // One connection listens and one publishes, which keeps events in order.
-  const pool = openPgPool({ connectionString: databaseUrl, max: 2, idleTimeoutMillis: 0 }, log);
+  const pool = openPgPool({ connectionString: databaseUrl, max: 2 }, log);
   const clients = new Set<pg.PoolClient>();
   pool.on('acquire', (client) => clients.add(client));
   pool.on('release', (_error, client) => clients.delete(client));

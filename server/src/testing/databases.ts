@@ -6,8 +6,10 @@ import { join } from 'node:path';
 import pg from 'pg';
 
 import { connectKysely } from '../db';
-import { startPglite, takeTurns } from '../db/embedded';
+import { connectTo, startPglite } from '../db/embedded';
 import { migrate, MIGRATIONS } from '../db/migrations';
+import { withPreparedStatements } from '../db/postgres';
+import { createLog } from '../log';
 import { digestOf, newId } from '../secrets';
 
 /** Set by the Vitest project that runs the server's tests on PostgreSQL. */
@@ -21,7 +23,7 @@ export async function migratedSnapshot(): Promise<Blob> {
   const file = join(CACHE, `${digestOf(JSON.stringify([MIGRATIONS, dependencies]))}.tar`);
   if (!existsSync(file)) {
     const pglite = await startPglite();
-    const db = connectKysely(takeTurns(pglite));
+    const db = connectKysely(withPreparedStatements(connectTo(pglite, createLog('silent'))));
     await migrate(db);
     await pglite.exec('checkpoint');
     const draft = `${file}.${newId()}`;

@@ -10,14 +10,12 @@ import {
 import { stringify } from 'safe-stable-stringify';
 
 import type { Context } from '../context';
-import { statement } from '../db/statement';
+import { breaks, statement } from '../db/statement';
 import type { Db, EntryType } from '../db/tables';
 import { addEarning } from '../earnings/queries';
-import { hasErrorCode, notFound, Refusal } from '../errors';
+import { notFound, Refusal } from '../errors';
 import { digestOf } from '../secrets';
 import type { VisitFacts } from './recentVisits';
-
-const UNIQUE_VIOLATION = '23505';
 
 export interface Outcome {
   receipt: { orderId: string; sequence: number; receivedAt: string };
@@ -57,13 +55,10 @@ const append = statement<unknown[], object>(`
       ended_at = case when $6 then now() else ended_at end,
       held = case when $7 then null else held end
     where id = $1 and revision = $2
-      and (select true from record_entries e where e.nurse_id = orders.nurse_id and e.id = $9 and e.type = $8) is null
     returning id, nurse_id, revision)
   insert into record_entries (nurse_id, order_id, sequence, type, id, digest, body)
   select nurse_id, id, revision, $8, $9, $10, $11 from moved
   returning sequence`);
-
-const idReused = (id: string): Refusal => new Refusal('id_reused', `The id ${id} was already used for something else.`);
 
 function unlessRefusal(error: unknown): undefined {
   if (!(error instanceof Refusal)) throw error;
@@ -100,9 +95,9 @@ async function payFee(trx: Db, nurseId: string, id: string): Promise<void> {
   await addEarning(trx, { id, itemName, nurseId }, feeCents);
 }
 
-/** False if another write to the order came first. */
+/** False if another write to the order came first, or the id has been used. */
 async function store(
-  { db, orderChanges, recentVisits }: Context,
+  { db, sharedCommits, orderChanges, recentVisits }: Context,
   order: VisitFacts,
   entry: Entry<unknown>,
   { progress, flags, digest, body }: Outcome & { digest: string; body: unknown },
@@ -124,10 +119,12 @@ async function store(
     return true;
   }
 
-  const stored = await (alongside || earns ? db.transaction().execute(write) : write(db)).catch((error: unknown) => {
-    // The same id arrived for another order at the same moment.
-    throw hasErrorCode(error, UNIQUE_VIOLATION) ? idReused(entry.input.id) : error;
-  });
+  const stored = await (alongside || earns ? db.transaction().execute(write) : write(sharedCommits)).catch(
+    (error: unknown) => {
+      if (breaks(error, 'record_entries_pkey')) return false;
+      throw error;
+    },
+  );
   if (stored && !isFinished(state)) {
     recentVisits.remember(nurseId, orderId, {
       ...order,
@@ -170,7 +167,7 @@ export async function recordEntry<Body>(context: Context, entry: Entry<Body>): P
     const [order] = await selectFacts(context.db, nurseId, orderId, input.id, type);
     if (!order) throw notFound('order');
     if (order.earlier?.[0] === digest) return order.earlier[1] as Body;
-    if (order.earlier) throw idReused(input.id);
+    if (order.earlier) throw new Refusal('id_reused', `The id ${input.id} was already used for something else.`);
     const stored = await attempt(context, order, entry, digest);
     if (stored) return stored.body;
   }

@@ -17,7 +17,7 @@ vi.mock('node:fs', async (importOriginal) => {
 describe.skipIf(ON_POSTGRES)('the embedded database', () => {
   test('syncs each commit, refuses a second server, and stays small when tidied', async () => {
     const settings = { dataDir: await temporaryFolder(), databasePoolSize: 1 };
-    const db = await openDatabase(settings, createLog('silent'));
+    const { db } = await openDatabase(settings, createLog('silent'));
     onTestFinished(() => db.destroy());
     const second = openDatabase(settings, createLog('silent')).catch((error) => error.message);
     const one = async (query) => Object.values((await query.execute(db)).rows[0])[0];
