@@ -3,8 +3,12 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { expect, expectAccessibleAtAllSizes, HOME, test } from './support';
+import { runOperator } from './support/operatorCommand';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+/** What a small phone's keyboard leaves of the screen. */
+const ABOVE_KEYBOARD = { width: 320, height: 300 };
+
+const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
@@ -29,8 +33,11 @@ test('a new nurse signs up, is verified, chooses offerings and hours, and receiv
   const call = backend.callAs(token);
 
   await expect(heading(page, 'Profile setup')).toBeVisible();
+  // A restart before the profile is saved comes back to it.
+  await page.goto('/');
   await press(page, 'Save and choose services');
   await expect(page.getByText('Enter your licence number.')).toBeVisible();
+  await expect(field(page, 'Name')).toBeFocused();
   await field(page, 'Name').fill('Sample <b>Nurse</b>');
   await field(page, 'Licence number').fill(`L${phone}`);
   const choosing = page.waitForEvent('filechooser');
@@ -46,6 +53,10 @@ test('a new nurse signs up, is verified, chooses offerings and hours, and receiv
   await expectAccessibleAtAllSizes(page);
   await press(page, 'Save and choose services');
 
+  await expect(page.getByText('Step 2 of 3')).toBeVisible();
+  await press(page, 'Back');
+  await expect(field(page, 'Licence number')).toHaveValue(`L${phone}`);
+  await press(page, 'Save and choose services');
   await expect(page.getByText('Choose at least one, or no orders will come.')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Wound dressing' }).click();
   await expectAccessibleAtAllSizes(page);
@@ -53,8 +64,11 @@ test('a new nurse signs up, is verified, chooses offerings and hours, and receiv
 
   await press(page, 'Set Mon–Fri 09:00–17:00');
   await expect(page.getByText('09:00–17:00', { exact: true })).toHaveCount(5);
+  await press(page, /^Mon/);
   await page.getByRole('checkbox', { name: '17:00' }).click();
+  await expectAccessibleAtAllSizes(page);
   await press(page, 'Copy to every day');
+  await press(page, 'Add a closed date');
   await press(page, 'Close this date');
   await expect(page.getByRole('switch', { name: 'Accepting now' })).toBeChecked();
   await expectAccessibleAtAllSizes(page);
@@ -66,23 +80,38 @@ test('a new nurse signs up, is verified, chooses offerings and hours, and receiv
   expect(slots.map(({ startMin, endMin }) => [startMin, endMin])).toEqual(Array(7).fill([540, 1050]));
   expect(exceptions).toHaveLength(1);
 
-  await backend.operator('PUT', `/operator/nurses/${nurse.id}/verification`, { verification: 'verified' });
+  await runOperator(backend.server, 'verify', phone);
   await backend.placeOrder({ requestedAt: chinaInstant(chinaClock(Date.now() + 2 * DAY_MS).date, 600).toISOString() });
   await expect(page.getByRole('button', { name: /Wound dressing/ }).first()).toBeVisible();
 
   await page.getByRole('tab', { name: 'Me' }).click();
   await expect(page.getByText('Sample <b>Nurse</b>')).toBeVisible();
   await expect(page.getByText('Verified', { exact: true })).toBeVisible();
+  await runOperator(backend.server, 'reject', phone);
+  await expect(page.getByText('Rejected', { exact: true })).toBeVisible();
 });
 
-test('a bad number and a wrong code are explained, and the right code still works', async ({ backend, openApp }) => {
+test('sign-in explains a bad number, no signal and a wrong code, and a code outlasts a restart', async ({
+  backend,
+  openApp,
+}) => {
   const phone = backend.newPhone();
-  const { page } = await openApp();
+  const { page, network } = await openApp({ viewport: ABOVE_KEYBOARD });
   await field(page, 'Phone number').fill('12');
   await press(page, 'Send code');
   await expect(page.getByText('Enter a valid phone number')).toBeVisible();
 
+  network.cut();
+  await field(page, 'Phone number').fill(phone);
+  await press(page, 'Send code');
+  await expect(page.getByText("Can't reach the server.")).toBeVisible();
+  network.restore();
+
   await askForCode(page, phone);
+  await page.reload();
+  await askForCode(page, phone);
+  await expect(field(page, 'Code')).toBeFocused();
+  await expect(field(page, 'Code')).toBeInViewport();
   const code = backend.codeFor(phone);
   await field(page, 'Code').fill(code === '000000' ? '111111' : '000000');
   await press(page, 'Sign in');
@@ -91,12 +120,16 @@ test('a bad number and a wrong code are explained, and the right code still work
   await field(page, 'Code').fill(code.replace(/\d/g, (digit) => '０１２３４５６７８９'[digit]));
   await press(page, 'Sign in');
   await expect(heading(page, 'Profile setup')).toBeVisible();
+  await field(page, 'Licence number').focus();
+  await expect(field(page, 'Licence number')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: /^Save/ })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeEnabled();
 });
 
 test('a failed save keeps what she typed, and leaving asks first', async ({ backend, openApp }) => {
   const nurse = await backend.readyNurse();
   const { page, network } = await openApp({ nurse, path: '/me' });
-  await press(page, 'Profile');
+  await press(page, /^Profile/);
   await field(page, 'Name').fill('Sample Nurse Wang');
   await network.cut();
   await press(page, 'Save');

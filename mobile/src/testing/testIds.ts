@@ -8,5 +8,6 @@ export const testIds = {
   signaturePad: 'signature-pad',
   messages: 'messages',
   toast: 'toast',
+  monthBars: 'month-bars',
   earningsTotal: 'earnings-total',
 } as const;

@@ -5,6 +5,7 @@ import { downloadImage } from './link';
 import { say, sayTime, type Word } from './wording';
 
 const REFUSAL_WORDS: Partial<Record<ErrorCode, Word>> = {
+  out_of_order: 'tooLate',
   bad_image: 'badImage',
   too_large: 'tooLarge',
   too_many_photos: 'chatFull',
@@ -56,12 +57,19 @@ export function unsentBubble(
   if (!refusal) {
     return element('div', 'message own', ...content(text, image && id), element('small', '', say('sending')));
   }
-  const buttons = (['retry', 'discard'] as const).map((action) => {
+  const choices = refusal === 'out_of_order' ? [] : (['retry', 'discard'] as const);
+  const buttons = choices.map((action) => {
     const button = element('button', 'quiet', say(action));
     button.addEventListener('click', () => actions[action](id));
     return button;
   });
   const word = refusal === 'too_large' && !image ? 'chatFull' : REFUSAL_WORDS[refusal];
   const reason = element('small', '', say(word ?? 'notSent'));
-  return element('div', 'message own refused', ...content(text, null), reason, element('div', 'buttons', ...buttons));
+  return element(
+    'div',
+    'message own refused',
+    ...content(text ?? say('addPicture'), null),
+    reason,
+    element('div', 'buttons', ...buttons),
+  );
 }

@@ -97,7 +97,7 @@ export function closeChat(): void {
   composer.hidden = true;
   delete log.dataset.hint;
   queue.stop();
-  unsent = [];
+  unsent = unsent.map((message) => ({ ...message, refusal: 'out_of_order' }));
   paint();
 }
 

@@ -16,7 +16,8 @@
     <header>
       <div>
         <h1 id="title">Home Nursing</h1>
-        <p id="subtitle"></p>
+        <p id="nurse"></p>
+        <p id="time"></p>
       </div>
       <button id="language" type="button" class="quiet"></button>
     </header>

@@ -10,6 +10,7 @@ const RETRY_MS = 3000;
 
 let view: PatientView | null = null;
 let notice: Word | null = 'loading';
+let hasEnded = false;
 let retry: number | undefined;
 
 function paint(): void {
@@ -18,27 +19,29 @@ function paint(): void {
   for (const labelled of document.querySelectorAll<HTMLElement>('[data-word]')) {
     setText(labelled, say(labelled.dataset.word as Word));
   }
-  const nurse = view?.nurseName ? [`${say('nurse')}: ${view.nurseName}`] : [];
   setText(byId('language'), say('otherLanguage'));
   setText(byId('title'), view?.itemName ?? say('name'));
-  setText(byId('subtitle'), view ? [...nurse, sayTime(view.requestedAt)].join(' · ') : '');
+  setText(byId('nurse'), view?.nurseName ? `${say('yourNurse')}${view.nurseName}` : '');
+  setText(byId('time'), view ? `${say('appointment')}${sayTime(view.requestedAt)}` : '');
   setText(byId('notice'), notice ? say(notice) : '');
 }
 
 function tell(next: Word | null): void {
-  if (notice !== 'linkEnded') notice = next;
+  if (!hasEnded) notice = next;
   paint();
 }
 
 function shutDown(): void {
-  tell('linkEnded');
+  // A link that has worked is whole, so only the order's end can have stopped it.
+  tell(view ? 'orderEnded' : 'linkEnded');
+  hasEnded = true;
   hangUp();
   closeChat();
   socket.disconnect();
 }
 
 function tryAgainSoon(): void {
-  if (notice === 'linkEnded') return;
+  if (hasEnded) return;
   tell('offline');
   clearTimeout(retry);
   retry = window.setTimeout(refresh, RETRY_MS);
@@ -46,7 +49,7 @@ function tryAgainSoon(): void {
 
 async function readOrder(): Promise<void> {
   const reply = await read<PatientView>('/order');
-  if (notice === 'linkEnded') return;
+  if (hasEnded) return;
   if ('error' in reply) return reply.error.code === 'unauthorized' ? shutDown() : tryAgainSoon();
   view = reply.data;
   if (!socket.active) socket.connect();

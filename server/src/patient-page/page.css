@@ -38,7 +38,9 @@ body {
   background: var(--canvas);
   color: var(--ink);
   font:
-    1.0625rem / 1.45 system-ui,
+    1.0625rem / 1.45 -apple-system,
+    Roboto,
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -48,14 +50,17 @@ header {
   gap: 12px;
   align-items: flex-start;
   justify-content: space-between;
-  padding: 16px var(--gutter) 12px;
+  margin-bottom: 12px;
+  padding: 12px var(--gutter);
+  border-bottom: 1px solid var(--hairline);
+  background: var(--card);
 }
 h1 {
   font-size: 1.375rem;
   font-weight: 800;
   line-height: 1.3;
 }
-#subtitle,
+header p,
 #call-length {
   color: var(--secondary);
   font-size: 0.9375rem;

@@ -7,6 +7,7 @@ import { Card, FactRow } from '@/src/components/shared';
 import { AppText, Column, Inline } from '@/src/design-system';
 import { formatMonth } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
+import { testIds } from '@/src/testing/testIds';
 
 /** Six bars, and under them the same figures as text. */
 export function MonthsCard({ months }: Pick<EarningsPage, 'months'>): ReactElement {
@@ -22,6 +23,7 @@ export function MonthsCard({ months }: Pick<EarningsPage, 'months'>): ReactEleme
     <Card icon="bar-chart" label={words.records.earnings.months}>
       <Column
         aria-hidden
+        testID={testIds.monthBars}
         gap="none"
         style={styles.chart}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}

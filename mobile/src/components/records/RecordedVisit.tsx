@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AnswerList } from '@/src/components/care/AnswerList';
-import { Card, FactRow, ProtectedImage } from '@/src/components/shared';
+import { Card, FactRow } from '@/src/components/shared';
+import { EnlargeableImage } from '@/src/components/shared/PictureViewer';
 import { VisitTimeline } from '@/src/components/visit/VisitTimeline';
 import { colors } from '@/src/design-system';
 import { words } from '@/src/i18n/words';
@@ -31,7 +32,7 @@ export function RecordedVisit({ record }: { record: ServiceRecord }): ReactEleme
       {photos.length > 0 && <RecordedPhotos photos={photos} />}
       {signature && (
         <Card icon="pencil" label={wording.signature}>
-          <ProtectedImage
+          <EnlargeableImage
             path={signature.remoteUrl}
             label={wording.signature}
             resizeMode="contain"
