@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { sendImage, sendText } from '@/src/services/chat/unsentMessages';
 import { compressPhoto, pickPhotos, type PhotoSource } from '@/src/services/photos';
+import { discardTemporary } from '@/src/services/temporaryFiles';
 
 import { useDraft } from './useDraft';
 
@@ -25,7 +26,10 @@ export function useComposer(orderId: string): Composer {
   });
   const picture = useMutation({
     mutationFn: async (source: PhotoSource) => {
-      for (const photo of await pickPhotos(source)) await sendImage(orderId, await compressPhoto(photo));
+      for (const photo of await pickPhotos(source)) {
+        const uri = await compressPhoto(photo);
+        await sendImage(orderId, uri).finally(() => discardTemporary(uri));
+      }
     },
   });
 

@@ -3,6 +3,7 @@ import type { Availability, Nurse, Offerings, Page, ProfileChange, ServiceItem }
 import { api } from './api';
 import { jpegPart } from './jpegPart';
 import { compressPhoto, pickPhotos, type PhotoSource } from './photos';
+import { discardTemporary } from './temporaryFiles';
 
 export const fetchProfile = (): Promise<Nurse> => api.get('/me');
 export const changeProfile = (change: ProfileChange): Promise<Nurse> => api.put('/me', change);
@@ -19,7 +20,8 @@ export async function fetchCatalogue(): Promise<ServiceItem[]> {
 export async function replacePortrait(source: PhotoSource): Promise<Nurse | null> {
   const [picked] = await pickPhotos(source);
   if (!picked) return null;
+  const uri = await compressPhoto(picked);
   const form = new FormData();
-  form.append('file', await jpegPart(await compressPhoto(picked)));
-  return api.put('/me/photo', form);
+  form.append('file', await jpegPart(uri));
+  return api.put<Nurse>('/me/photo', form).finally(() => discardTemporary(uri));
 }

@@ -70,6 +70,8 @@ main {
   flex: 1;
   flex-direction: column;
   min-height: 0;
+  /* With large text, a call can need more room than the screen has. */
+  overflow-y: auto;
 }
 
 button {
@@ -133,6 +135,7 @@ button.danger {
   flex: 1;
   flex-direction: column;
   gap: 12px;
+  min-height: 8rem;
   padding: 4px var(--gutter) 16px;
   overflow-y: auto;
   outline-offset: -3px;

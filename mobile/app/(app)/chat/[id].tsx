@@ -50,7 +50,9 @@ export default function ChatScreen(): ReactElement {
       ) : (
         <>
           <LoadStatus of={history} />
-          {history.data && !hasEnded && <Placeholder icon="comments" title={chat.empty} help={chat.emptyHelp} />}
+          {history.data && (
+            <Placeholder icon="comments" title={chat.empty} help={hasEnded ? undefined : chat.emptyHelp} />
+          )}
         </>
       )}
     </ScreenFrame>

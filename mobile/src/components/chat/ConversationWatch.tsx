@@ -1,28 +1,37 @@
+import type { Message } from '@home-nursing/domain';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
-import { showToast } from '@/src/components/shared';
 import { useNurseId } from '@/src/context/NurseContext';
 import { words } from '@/src/i18n/words';
 import { chatOnScreen, hearMessage } from '@/src/services/chat/messages';
-import { startSendingMessages } from '@/src/services/chat/unsentMessages';
+import { onMessageRefused, startSendingMessages } from '@/src/services/chat/unsentMessages';
 import { refreshConversations } from '@/src/services/consultations';
+import { postNotice } from '@/src/services/push/notifier';
 import { realtime } from '@/src/services/realtime';
-import { buzz } from '@/src/utils/haptics';
 
 const ORDER_CHANGES = ['consultation:waiting', 'consultation:close', 'order:updated'] as const;
+const { notices } = words.conversations.chat;
 
-/** Keeps her chats going on every screen: sends what waits, and tells of a new message without naming the patient. */
+/** A notice can show on a locked screen, so it names no patient and quotes nothing. */
+function tellUnlessInView(orderId: string, notice: { title: string; body: string }): void {
+  const isInView = AppState.currentState === 'active' && chatOnScreen.get() === orderId;
+  if (!isInView) postNotice({ ...notice, kind: 'message', path: `/chat/${orderId}` });
+}
+
+function receive(message: Message): void {
+  if (hearMessage(message) && message.sender === 'patient') tellUnlessInView(message.orderId, notices.arrived);
+}
+
+/** Keeps her chats going on every screen: sends what waits, and tells of a message that arrives or is refused. */
 export function ConversationWatch(): null {
   const nurseId = useNurseId();
   useEffect(() => {
     const subscriptions = [
       startSendingMessages(),
+      onMessageRefused((orderId) => tellUnlessInView(orderId, notices.refused)),
+      realtime.on('message:new', receive),
       ...ORDER_CHANGES.map((event) => realtime.on(event, () => void refreshConversations())),
-      realtime.on('message:new', (message) => {
-        if (!hearMessage(message) || message.sender === 'nurse' || chatOnScreen.get() === message.orderId) return;
-        buzz('success');
-        showToast(words.conversations.chat.notice);
-      }),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [nurseId]);

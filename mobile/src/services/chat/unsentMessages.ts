@@ -33,6 +33,16 @@ let running: { nurseId: string; queue: () => Promise<MessageQueue<UnsentImage>> 
 /** The signed-in nurse's messages that the server doesn't have yet, in all of her chats. */
 export const unsentMessages: Observable<readonly Unsent[]> = unsent;
 
+/** Tells of each refusal as it comes, and not of those that were stored earlier. */
+export function onMessageRefused(listener: (orderId: string) => void): Unsubscribe {
+  let waiting: readonly Unsent[] = [];
+  return unsent.subscribe((messages) => {
+    const refused = messages.filter(({ id, refusal }) => refusal && waiting.some((message) => message.id === id));
+    waiting = messages.filter(({ refusal }) => !refusal);
+    refused.forEach(({ orderId }) => listener(orderId));
+  });
+}
+
 async function deliver(account: Session, { id, orderId, text, image }: Unsent): Promise<Acknowledgement<Message>> {
   if (image) {
     const file = await keptImages.formPart(image.name);

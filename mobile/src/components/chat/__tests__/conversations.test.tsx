@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { AppState } from 'react-native';
 
 import { api } from '@/src/services/api';
-import { backend, camera, EmitterSocket, openApp, PATIENT, voice } from '@/src/testing/support';
+import { backend, camera, EmitterSocket, notifications, openApp, PATIENT, voice } from '@/src/testing/support';
 import { host } from '@/src/testing/support/host';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
@@ -53,7 +54,30 @@ test('a text consultation runs from the list to its summary', async () => {
   });
 });
 
-test('a message that the server refuses stays, with the reason, until she removes it', async () => {
+test('a message in the background gives a notice that names nobody, and opens its chat', async () => {
+  const nurse = await backend.readyNurse();
+  const { id } = await backend.orderAfter('accept', nurse);
+  const socket = new EmitterSocket();
+  await openApp({ nurse, path: `/chat/${id}`, socket });
+  await screen.findByText('No messages yet');
+  const message = { orderId: id, sender: 'patient', attachmentId: null, sentAt: new Date().toISOString() };
+  await socket.receive('message:new', { ...message, id: 'a', sequence: 1, text: 'Seen at once' });
+  await screen.findByText('Seen at once');
+  expect(notifications.shown).toEqual([]);
+
+  AppState.currentState = 'background';
+  await socket.receive('message:new', { ...message, id: 'b', sequence: 2, text: 'It bleeds' });
+  await waitFor(() =>
+    expect(notifications.shown).toMatchObject([{ content: { title: 'New message from a patient' } }]),
+  );
+  expect(JSON.stringify(notifications.shown)).not.toMatch(/bleeds|Wang/);
+  await notifications.tap(notifications.shown[0]);
+  await screen.findByText('It bleeds');
+  await press('Back');
+  await screen.findByRole('tab', { name: 'Me' });
+});
+
+test('a message that is refused behind her back is announced, and stays until she removes it', async () => {
   const nurse = await backend.readyNurse();
   const { id } = await backend.orderAfter('accept', nurse);
   const socket = new EmitterSocket();
@@ -62,7 +86,10 @@ test('a message that the server refuses stays, with the reason, until she remove
   await press('Send');
   await screen.findByText('Sending…');
 
+  await press('Back');
   socket.answer('message:send', () => ({ error: { code: 'out_of_order', message: 'This order has ended.' } }));
+  await waitFor(() => expect(notifications.shown).toMatchObject([{ content: { title: 'A message was not sent' } }]));
+  await notifications.tap(notifications.shown[0]);
   await screen.findByText('Not sent: the order has ended.');
   await press('Remove');
   await screen.findByText('No messages yet');
