@@ -9,6 +9,8 @@ const REASONS = {
   camera: 'The camera takes photos for visit records, chats and your profile.',
   photos: 'Photos that you choose are added to visit records, chats or your profile.',
   microphone: 'The microphone is used for voice calls with patients.',
+  // The App Store refuses expo-location without this line, though the app never asks.
+  motion: 'This app does not read your motion or fitness activity.',
 };
 
 const CHINESE_NAME = '上门护理';
@@ -31,7 +33,7 @@ const config: ExpoConfig = {
     allowBackup: false,
     // The task manager's persisted jobs, which deliver positions, need the boot permission.
     permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'BLUETOOTH'].map((name) => `android.permission.${name}`),
   },
   locales: {
     'zh-Hans': {
@@ -47,6 +49,8 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    // First in the list, so that it runs last.
+    './plugins/withoutUnusedAccess',
     'expo-router',
     'expo-localization',
     'expo-notifications',
@@ -58,6 +62,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: REASONS.location,
         locationAlwaysAndWhenInUsePermission: REASONS.location,
         locationAlwaysPermission: REASONS.location,
+        motionUsagePermission: REASONS.motion,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

@@ -154,6 +154,33 @@ test('she copies the address, chats and calls from the visit, and her note joins
   await waitFor(() => expect(app.getPathname()).toBe(`/call/${id}`));
 });
 
+test('offline, a new time has to wait, but a note to reschedule and a cancellation are recorded', async () => {
+  const { expectRecord } = await openVisit('accept');
+  await press('Reschedule');
+  await network.cut();
+  await choose('No answer');
+  const hasNewTime = screen.getByRole('checkbox', { name: 'We agreed a new time' });
+  fireEvent.press(hasNewTime);
+  await press('Save');
+  await screen.findByText('Connect to change the time.');
+  fireEvent.press(hasNewTime);
+  await press('Save');
+  await screen.findByText('Asked to reschedule');
+
+  await press('Cancel visit');
+  await press('Cancel this visit');
+  await screen.findByText('Choose one above, or write a few words.');
+  await choose('Nobody home');
+  await press('Cancel this visit');
+  await screen.findByText('Visit cancelled');
+  await network.restore();
+  await expectRecord({
+    order: { state: 'cancelled', cancelReason: 'Nobody home' },
+    steps: [{ payload: { outcome: 'reschedule', note: 'No answer' } }],
+    flags: ['cancelled_by_nurse'],
+  });
+});
+
 test("offline, Help dials 120 and 110, and Can't finish takes what she typed into the record", async () => {
   const { expectRecord } = await openVisit('start');
   await type(/^Temperature/, '40，2');

@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { startLocationUpdatesAsync } from 'expo-location';
+import { isTaskDefined } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import { completeVisit } from '@/src/services/care';
@@ -62,7 +63,10 @@ test.each(Object.entries(WAYS_OUT))('tracking resumes at start-up, and stops whe
   await expectTracking(false);
 });
 
-test('a task that outlived its visit is stopped at start-up', async () => {
+// Last, because the entry's own tracking can't be ended.
+test("with no screen, the app's entry has the route's task, and stops one that outlived its visit", async () => {
+  await import('../startTracking');
+  expect(isTaskDefined('visit-route')).toBe(true);
   await startLocationUpdatesAsync('visit-route', {});
   await startWith('complete');
   await expectTracking(false);
