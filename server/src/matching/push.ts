@@ -9,17 +9,25 @@ import { DISTANCE_KM, IS_OFFERED } from './rule';
 /** Orders that leave the hall within this time are announced together. */
 const WITHDRAWAL_BATCH_MS = 20;
 
-/** The key on `matches` makes the push happen once for each order and nurse. */
-const logNewMatches = (scope: string): string => `
-  insert into matches (order_id, nurse_id, distance_km)
-  select o.id, n.id, ${DISTANCE_KM} from orders o, nurses n where ${scope} and ${IS_OFFERED}
-  on conflict do nothing`;
+type Candidate = [nurseId: string, distanceKm: number | null];
 
-const matchOrder = statement<[string], { ids: string[] | null }>(
-  `with fresh as (${logNewMatches('o.id = $1')} returning nurse_id) select json_agg(nurse_id) as ids from fresh`,
+const selectCandidates = statement<[string], { candidates: Candidate[] | null }>(
+  `select json_agg(json_build_array(n.id, ${DISTANCE_KM})) as candidates from orders o, nurses n where o.id = $1 and ${IS_OFFERED}`,
+);
+
+/** Gives a column of the matches that weren't logged yet, so that the push happens once for each order and nurse. */
+const logNewMatches = (matches: string, column: string): string => `
+  with fresh as (insert into matches (order_id, nurse_id, distance_km) ${matches} on conflict do nothing returning ${column})
+  select json_agg(${column}) as ids from fresh`;
+
+const matchOrder = statement<[string, string[], (number | null)[]], { ids: string[] | null }>(
+  logNewMatches('select $1, * from unnest($2::text[], $3::float8[])', 'nurse_id'),
 );
 const matchNurse = statement<[string], { ids: string[] | null }>(
-  `with fresh as (${logNewMatches('n.id = $1')} returning order_id) select json_agg(order_id) as ids from fresh`,
+  logNewMatches(
+    `select o.id, n.id, ${DISTANCE_KM} from orders o, nurses n where n.id = $1 and ${IS_OFFERED}`,
+    'order_id',
+  ),
 );
 const selectOffered = statement<[string], { id: string }>(
   `select o.id from orders o, nurses n where n.id = $1 and ${IS_OFFERED}`,
@@ -32,8 +40,21 @@ const selectMatched = statement<[string[]], { orderId: string; nurseIds: string[
 
 /** Call after the order's commit, so that it and a nurse who changes at that moment can't miss each other. */
 export async function pushOrder({ db, realtime }: Context, orderId: string): Promise<void> {
-  const [fresh] = await matchOrder(db, orderId);
-  if (fresh?.ids) realtime.announce('matched', { orderIds: [orderId], nurseIds: fresh.ids });
+  const [found] = await selectCandidates(db, orderId);
+  const here: Candidate[] = [];
+  const away: Candidate[] = [];
+  for (const candidate of found?.candidates ?? [])
+    (realtime.isConnectedHere(candidate[0]) ? here : away).push(candidate);
+  // Logging hundreds of matches takes as long as finding them, so those who are listening don't wait for the rest.
+  for (const group of [here, away].filter(({ length }) => length > 0)) {
+    const [fresh] = await matchOrder(
+      db,
+      orderId,
+      group.map(([id]) => id),
+      group.map(([, distanceKm]) => distanceKm),
+    );
+    if (fresh?.ids) realtime.announce('matched', { orderIds: [orderId], nurseIds: fresh.ids });
+  }
 }
 
 export async function pushToNurse({ db, realtime }: Context, nurseId: string): Promise<void> {
