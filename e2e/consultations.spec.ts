@@ -111,7 +111,7 @@ test('offline, her words and pictures outlast a restart, and both sides catch up
   await page.getByRole('textbox', { name: 'Message' }).fill('Half a thou');
   // Coming back reads the text from the store, so from here on it is known to be saved.
   await button(page, 'Back').click();
-  await button(page, 'Open chat').click();
+  await button(page, /^Open chat/).click();
   await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('Half a thou');
   await page.reload();
   await expect(page.getByText('Offline. Showing the last copy.')).toBeVisible();
