@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 import { createApiClient, type ApiClient, type RequestOptions } from '@/src/services/apiClient';
-import { createImageShelf, mimeTypeOf, type PrivateFiles } from '@/src/services/files/imageShelf';
+import { createImageShelf, mimeTypeOf, type ImageShelf, type PrivateFiles } from '@/src/services/files/imageShelf';
 import { openOutbox, type Outbox } from '@/src/services/outbox/outbox';
 import type { Account, Pacing } from '@/src/services/outbox/parts';
 import { viewOf, type VisitView } from '@/src/services/outbox/visitView';
@@ -32,6 +32,7 @@ export class TestPhone {
 
   outbox!: Outbox;
   store!: Database;
+  images!: ImageShelf;
   sqlite!: Sqlite.Database;
   /** Resolves when the running app is killed. */
   killed!: Promise<void>;
@@ -79,7 +80,7 @@ export class TestPhone {
         resolve();
       };
     });
-    Object.assign(this, { outbox, store, sqlite });
+    Object.assign(this, { outbox, store, images, sqlite });
     starting = false;
   }
 

@@ -202,6 +202,20 @@ describe('patient details', () => {
     const onDisk = ['store.db', 'store.db-wal'].map((name) => readFileSync(join(phone.folder, name), 'latin1')).join();
     expect(onDisk).not.toContain(PATIENT.patientName);
   });
+
+  test("an unsent message and its picture never expire, and don't keep the visit's own pictures", async () => {
+    const { nurse, phone, visit } = await sceneAfter('start');
+    await visit.finish();
+    await eventually(() => expect(visit.view().order.state).toBe('completed'));
+    await visit.synced();
+    await phone.images.keep({ nurseId: nurse.id, orderId: visit.id }, 'chat.jpg', (await photoEntry(20)).uri);
+    await addDraft(phone, nurse, visit.id, 'unsent-messages', '[{"image":{"name":"chat.jpg"}}]');
+    await addDraft(phone, nurse, 'consultation', 'summary');
+
+    phone.clockAheadMs = 1000 * HOUR_MS;
+    await phone.outbox.removeExpired();
+    expect([visit.view(), await draftsOn(phone), filesOn(phone)]).toEqual([undefined, [visit.id], ['chat.jpg']]);
+  });
 });
 
 test('a full disk is reported, shows nothing as saved, and harms nothing that was', async () => {
@@ -215,6 +229,11 @@ test('a full disk is reported, shows nothing as saved, and harms nothing that wa
   expect(visit.view().route).toEqual([]);
 
   phone.sqlite.pragma('max_page_count = 100000');
+  phone.sqlite.exec("CREATE TRIGGER no_room BEFORE INSERT ON outbox BEGIN SELECT RAISE(FAIL, 'disk is full'); END");
+  await expect(visit.record(await photoEntry(20))).rejects.toMatchObject({ kind: 'disk_full' });
+  expect([visit.view().photos, filesOn(phone)]).toEqual([[], []]);
+
+  phone.sqlite.exec('DROP TRIGGER no_room');
   await visit.record(checklistEntry('Saved later'));
   phone.wire.spoil = ONLINE;
   await visit.synced();

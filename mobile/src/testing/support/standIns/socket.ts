@@ -13,8 +13,9 @@ export class EmitterSocket {
   #toApp = new EventEmitter();
   #answers = new Map();
 
-  /** Plays an event of the server's. */
-  receive = (event, ...args) => act(async () => void this.#toApp.emit(event, ...args));
+  /** Plays an event of the server's. Call it inside `act`, to play several at once. */
+  play = (event, ...args) => void this.#toApp.emit(event, ...args);
+  receive = (event, ...args) => act(async () => this.play(event, ...args));
   /** Sets how the server acknowledges an event. Without an answer, the app's wait times out. */
   answer = (event, reply) => void this.#answers.set(event, reply);
 
