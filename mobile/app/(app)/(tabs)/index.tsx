@@ -6,7 +6,7 @@ import { AcceptingSwitch } from '@/src/components/orders/AcceptingSwitch';
 import { EmptyHall } from '@/src/components/orders/EmptyHall';
 import { OfferCard } from '@/src/components/orders/OfferCard';
 import { VerificationNotice } from '@/src/components/orders/VerificationNotice';
-import { Button, LoadStatus, screenBody, ScreenFrame } from '@/src/components/shared';
+import { Button, cardList, LoadStatus, ScreenFrame } from '@/src/components/shared';
 import { Column } from '@/src/design-system';
 import { useNurse } from '@/src/hooks/useNurse';
 import { useHallUpkeep, useOffers } from '@/src/hooks/useOffers';
@@ -44,6 +44,7 @@ export default function OrderHallScreen(): ReactElement {
     >
       <Column fill {...touchHandlers}>
         <FlatList
+          {...cardList}
           {...DRAWING}
           {...pull}
           {...scrollHandlers}
@@ -51,8 +52,6 @@ export default function OrderHallScreen(): ReactElement {
           data={shown.data}
           renderItem={renderOffer}
           onEndReached={offers.loadMore}
-          onEndReachedThreshold={2}
-          contentContainerStyle={screenBody}
           ListHeaderComponent={
             <Column>
               <AcceptingSwitch />

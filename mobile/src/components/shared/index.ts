@@ -1,6 +1,7 @@
 export * from './Badge';
 export * from './Button';
 export * from './Card';
+export * from './cardList';
 export * from './EntryCard';
 export * from './LoadStatus';
 export * from './Notice';
