@@ -37,7 +37,7 @@ export async function fillChecklist(page: Page): Promise<void> {
   await expect(page.getByText('4 of 4 required')).toBeVisible();
 }
 
-const SCRAWL = [
+const SCRAWL: [[number, number], ...[number, number][]] = [
   [30, 150],
   [80, 40],
   [130, 160],

@@ -1,9 +1,10 @@
 import { LIMITS } from '@home-nursing/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Chip, TextBox } from '@/src/components/form';
 import { Button, Notice } from '@/src/components/shared';
-import { Inline } from '@/src/design-system';
+import { Inline, sizes } from '@/src/design-system';
 import { useDraft } from '@/src/hooks/useDraft';
 import { useRecorder, type Recorder } from '@/src/hooks/useRecorder';
 import { describeFailure } from '@/src/i18n/failures';
@@ -51,6 +52,7 @@ export function NoteForm(props: NoteFormProps): ReactElement {
       </Inline>
       <TextBox
         multiline
+        style={styles.note}
         label={label}
         value={draft.value ?? ''}
         onChangeText={draft.setValue}
@@ -63,3 +65,6 @@ export function NoteForm(props: NoteFormProps): ReactElement {
     </>
   );
 }
+
+// Low enough to leave the button in view on a small phone.
+const styles = StyleSheet.create({ note: { minHeight: sizes.target } });

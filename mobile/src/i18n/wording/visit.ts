@@ -56,7 +56,7 @@ export const visit = inBothLanguages(
       again: 'Try again',
       noFix: 'Your phone found no position.',
       explain: 'If you are at the door, say why. The override is logged for the operator.',
-      presets: ['Indoors, weak signal', 'The address is marked in the wrong place', 'Location is off on my phone'],
+      presets: ['Indoors, weak signal', 'Address pin is wrong', 'Location is off on my phone'],
       override: 'Override and arrive',
     },
     access: {
