@@ -61,7 +61,6 @@ export function MeasurementRow(props: MeasurementRowProps): ReactElement {
               aria-label={[part ? care[part] : label, unit].filter(Boolean).join(' · ')}
               inputMode="decimal"
               autoComplete="off"
-              selectTextOnFocus
               maxFontSizeMultiplier={WIDEST_SCALE}
               maxLength={LONGEST_NUMBER}
               value={String((part ? pair?.[part] : typed) ?? '')}
