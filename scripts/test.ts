@@ -23,7 +23,8 @@ async function stage(name: string, work: () => Promise<unknown>): Promise<void> 
 
 async function installSqlite(): Promise<void> {
   await run(process.execPath, ['--eval', "new (require('better-sqlite3'))(':memory:')"], { cwd: MOBILE }).catch(() =>
-    runLine('npm rebuild better-sqlite3 --ignore-scripts=false'),
+    // Where it has to be compiled, optimising would take far longer than it saves the tests.
+    runLine('npm rebuild better-sqlite3 --ignore-scripts=false', { env: { CFLAGS: '-O0', CXXFLAGS: '-O0' } }),
   );
 }
 

@@ -1,7 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { test as base, expect } from '@playwright/test';
 
 import { Backend } from './backend';
@@ -21,11 +17,9 @@ interface TestFixtures {
 export const test = base.extend<TestFixtures, { server: ServerProcess }>({
   server: [
     async ({}, use) => {
-      const folder = await mkdtemp(join(tmpdir(), 'home-nursing-e2e-'));
-      const server = await startServerProcess({ DATA_DIR: join(folder, 'data') });
+      const server = await startServerProcess();
       await use(server);
       await server.stop();
-      await rm(folder, { recursive: true });
     },
     { scope: 'worker' },
   ],

@@ -11,7 +11,7 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     const { Backend, callerFor, startNetwork, startServerProcess } = await harness;
-    this.server = await startServerProcess({ DATA_DIR: 'memory://' });
+    this.server = await startServerProcess();
     this.network = await startNetwork(this.server.url);
     // A kept connection would go stale while a test file compiles.
     const backend = new Backend(this.server, (url, token) => callerFor(url, token, { connection: 'close' }));

@@ -1,4 +1,4 @@
-import { fsyncSync } from 'node:fs';
+import fs from 'node:fs';
 
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -9,22 +9,18 @@ import { ON_POSTGRES } from '../../testing';
 import { temporaryFolder } from '../../testing/command';
 import { dropExpiredRows, tidyEmbeddedDatabase } from '../upkeep';
 
-vi.mock('node:fs', async (importOriginal) => {
-  const fs = await importOriginal();
-  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) };
-});
-
 describe.skipIf(ON_POSTGRES)('the embedded database', () => {
   test('syncs each commit, refuses a second server, and stays small when tidied', async () => {
     const settings = { dataDir: await temporaryFolder(), databasePoolSize: 1 };
-    const { db } = await openDatabase(settings, createLog('silent'));
+    const { db, sharedCommits } = await openDatabase(settings, createLog('silent'));
     onTestFinished(() => db.destroy());
     const second = openDatabase(settings, createLog('silent')).catch((error) => error.message);
     const one = async (query) => Object.values((await query.execute(db)).rows[0])[0];
 
-    fsyncSync.mockClear();
+    const fsyncSync = vi.spyOn(fs, 'fsyncSync');
+    onTestFinished(() => fsyncSync.mockRestore());
     for (let commit = 0; commit < 50; commit++) {
-      await db
+      await (commit % 2 ? db : sharedCommits)
         .insertInto('allowances')
         .values({ key: `key-${commit}`, spent: 0, resetsAt: new Date(0) })
         .execute();
