@@ -83,11 +83,14 @@ test('a call that is declined, unanswered or refused says so and offers chat', a
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
 });
 
-test('without the microphone, the call says so', async ({ backend, openApp }) => {
+test('without the microphone or a connection, the call says so', async ({ backend, openApp }) => {
   const nurse = await backend.readyNurse();
   const { id } = await backend.orderAfter('accept', nurse);
-  const { page } = await openApp({ nurse, path: `/call/${id}`, permissions: [], locale: 'zh-CN' });
+  const { page, network } = await openApp({ nurse, path: `/call/${id}`, permissions: [], locale: 'zh-CN' });
   await expect(page.getByText('无法使用麦克风')).toBeVisible();
+  network.cut();
+  await button(page, '重新呼叫').click();
+  await expect(page.getByText('无法连接服务器')).toBeVisible();
   await expect(button(page, '改用聊天')).toBeVisible();
   await expectAccessibleAtAllSizes(page);
 });

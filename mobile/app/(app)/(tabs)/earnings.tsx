@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EarningCard } from '@/src/components/earnings/EarningCard';
 import { MonthsCard } from '@/src/components/earnings/MonthsCard';
 import { TotalCard } from '@/src/components/earnings/TotalCard';
-import { Button, PagedList, Placeholder, ScreenFrame } from '@/src/components/shared';
+import { PagedList, Placeholder, RefreshButton, ScreenFrame } from '@/src/components/shared';
 import { AppText } from '@/src/design-system';
 import { usePullToRefresh } from '@/src/hooks/usePullToRefresh';
 import { refreshEarnings, useEarnings } from '@/src/hooks/useRecords';
@@ -16,20 +16,7 @@ export default function EarningsLedgerScreen(): ReactElement {
   const pull = usePullToRefresh(refreshEarnings);
   const { sums, data } = ledger;
   return (
-    <ScreenFrame
-      title={wording.title}
-      scroll={false}
-      action={
-        <Button
-          iconOnly
-          icon="refresh"
-          variant="plain"
-          label={words.common.refresh}
-          busy={pull.refreshing}
-          onPress={pull.onRefresh}
-        />
-      }
-    >
+    <ScreenFrame title={wording.title} scroll={false} action={<RefreshButton {...pull} />}>
       <PagedList
         of={ledger}
         pull={pull}

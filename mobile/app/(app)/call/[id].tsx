@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 
 import { CallActions } from '@/src/components/calls/CallActions';
@@ -8,6 +7,7 @@ import { isUnderWay } from '@/src/components/calls/callStatus';
 import { ScreenFrame, showToast } from '@/src/components/shared';
 import { useCall } from '@/src/hooks/useCall';
 import { useContactedOrder } from '@/src/hooks/useConsultations';
+import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
 import { words } from '@/src/i18n/words';
 
 const wording = words.conversations.call;
@@ -17,7 +17,7 @@ export default function CallScreen(): ReactElement {
   const order = useContactedOrder(id);
   const call = useCall(id);
   // Leaving hangs up, and a phone at her ear is easily swiped.
-  usePreventRemove(isUnderWay(call.state), () => showToast(wording.hangUpFirst, { tone: 'warning' }));
+  useLeaveGuard(isUnderWay(call.state), () => showToast(wording.hangUpFirst, { tone: 'warning' }));
   return (
     <ScreenFrame
       title={wording.title}

@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button, Notice, ScreenFrame, Sheet, showToast } from '@/src/components/shared';
 import { AppText } from '@/src/design-system';
 import type { Edits } from '@/src/hooks/useEdits';
+import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
 import { describeFailure } from '@/src/i18n/failures';
 import { words } from '@/src/i18n/words';
 import { buzz } from '@/src/utils/haptics';
@@ -32,12 +31,10 @@ interface EditingFrameProps {
 /** A screen with Save in its bar. A failed save keeps her changes, and leaving them unsaved asks first. */
 export function EditingFrame(props: EditingFrameProps): ReactElement {
   const { title, isLoaded, edits, warning, check, save, setup, children } = props;
-  const navigation = useNavigation();
   const [question, setQuestion] = useState<{ leave: () => void }>();
   // Setup moves on before the screen has rendered again, while the saved changes still count as unsaved.
   const savedChanges = useRef<unknown>(null);
-  usePreventRemove(edits.isUnsaved, ({ data }) => {
-    const leave = (): void => navigation.dispatch(data.action);
+  useLeaveGuard(edits.isUnsaved, (leave) => {
     if (savedChanges.current === edits.changes) leave();
     else setQuestion({ leave });
   });

@@ -8,6 +8,7 @@ export * from './Notice';
 export * from './PagedList';
 export * from './Placeholder';
 export * from './ProtectedImage';
+export * from './RefreshButton';
 export * from './rows';
 export * from './ScreenFrame';
 export * from './Sheet';

@@ -5,7 +5,7 @@ export const records = inBothLanguages(
     earnings: {
       title: 'Earnings',
       total: 'Total earned',
-      totalHelp: 'Pending and settled, without reversed',
+      totalHelp: 'Excludes reversed earnings',
       thisMonth: 'This month',
       months: 'Last six months',
       ledger: 'Ledger',
@@ -50,7 +50,7 @@ export const records = inBothLanguages(
     earnings: {
       title: '收入',
       total: '累计收入',
-      totalHelp: '含待结算和已结算，不含已冲正',
+      totalHelp: '不含已冲正的收入',
       thisMonth: '本月',
       months: '近六个月',
       ledger: '收入明细',
