@@ -51,7 +51,7 @@ const config: ExpoConfig = {
   plugins: [
     // First in the list, so that it runs last.
     './plugins/withoutUnusedAccess',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-localization',
     'expo-notifications',
     ['expo-secure-store', { faceIDPermission: false }],

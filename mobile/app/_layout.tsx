@@ -1,16 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { Navigator, Slot, Stack, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Placeholder } from '@/src/components/shared';
 import { colors, Column, sizes } from '@/src/design-system';
-import { useObserved } from '@/src/hooks/useObserved';
 import { useStartUp } from '@/src/hooks/useStartUp';
 import { words } from '@/src/i18n/words';
 import { queryClient } from '@/src/services/queryClient';
-import { session } from '@/src/services/session';
 import { storeFailureKind } from '@/src/services/store/storeFailure';
 
 const { common } = words;
@@ -30,22 +28,23 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
 }
 
 function Routes(): ReactElement | null {
-  const { isReady, failure, retry } = useStartUp();
-  const isSignedIn = useObserved(session) !== null;
+  const { isReady, isSignedIn, failure, retry } = useStartUp();
   if (failure) {
     const cause = storeFailureKind(failure) === 'other_tab' ? 'otherTab' : 'storeFailed';
     return <Stopped title={common[cause]} help={common[`${cause}Help`]} retry={retry} />;
   }
   if (!isReady) return null;
+  // Nothing slides between these two, so they need no native stack, which is slow to start.
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Navigator>
       <Stack.Protected guard={isSignedIn}>
-        <Stack.Screen name="(app)" />
+        <Navigator.Screen name="(app)" />
       </Stack.Protected>
       <Stack.Protected guard={!isSignedIn}>
-        <Stack.Screen name="sign-in" />
+        <Navigator.Screen name="sign-in" />
       </Stack.Protected>
-    </Stack>
+      <Slot />
+    </Navigator>
   );
 }
 
