@@ -13,6 +13,10 @@ const REASONS = {
   motion: 'This app does not read your motion or fitness activity.',
 };
 
+const IMAGES = './assets/images';
+const INDIGO = '#2E3191';
+const CANVAS = '#F6F7FB';
+
 const CHINESE_NAME = '上门护理';
 const CHINESE_LOCATION_REASON = '您的位置用于查找附近订单、确认到达，并在上门服务期间记录路线。';
 
@@ -23,6 +27,7 @@ const config: ExpoConfig = {
   version: '0.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
+  icon: `${IMAGES}/icon.png`,
   ios: {
     bundleIdentifier: APP_ID,
     // A call goes on when the screen locks.
@@ -30,6 +35,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: `${IMAGES}/adaptive-icon.png`,
+      monochromeImage: `${IMAGES}/adaptive-icon.png`,
+      backgroundColor: INDIGO,
+    },
     allowBackup: false,
     // The task manager's persisted jobs, which deliver positions, need the boot permission.
     permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'],
@@ -53,7 +63,8 @@ const config: ExpoConfig = {
     './plugins/withoutUnusedAccess',
     ['expo-router', { sitemap: false }],
     'expo-localization',
-    'expo-notifications',
+    ['expo-splash-screen', { image: `${IMAGES}/rounded-icon.png`, imageWidth: 112, backgroundColor: CANVAS }],
+    ['expo-notifications', { icon: `${IMAGES}/notification-icon.png`, color: INDIGO }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-sqlite', { useSQLCipher: true }],
     [
@@ -82,6 +93,6 @@ const config: ExpoConfig = {
     './plugins/withoutBackups',
   ],
   extra: { apiUrl: API_URL, hasAndroidMapKey: Boolean(ANDROID_MAP_KEY) },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: `${IMAGES}/rounded-icon.png`, themeColor: CANVAS },
 };
 export default config;
