@@ -10,6 +10,11 @@ import { BACKED_UP_TABLES, BACKUP_HEADER, storedColumns, type Batch } from './fo
 /** Tables whose rows can hold an image are read a few rows at a time. */
 const ROWS_PER_BATCH: Record<string, number> = { attachments: 5, nurse_photos: 20, record_entries: 20 };
 
+/** JSON leaves Unicode's two separators as they are, but newer versions of Node end a line at them. */
+function lineOf(batch: Batch): string {
+  return `${JSON.stringify(batch).replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029')}\n`;
+}
+
 async function* backupLines(trx: Db): AsyncGenerator<string> {
   yield `${BACKUP_HEADER}\n`;
   for (const table of BACKED_UP_TABLES) {
@@ -20,7 +25,7 @@ async function* backupLines(trx: Db): AsyncGenerator<string> {
     for (;;) {
       const { rows } = await fetch.execute(trx);
       if (rows.length === 0) break;
-      yield `${JSON.stringify({ table, rows: rows.map(({ texts }) => texts) } satisfies Batch)}\n`;
+      yield lineOf({ table, rows: rows.map(({ texts }) => texts) });
     }
     await sql`close backup`.execute(trx);
   }

@@ -51,6 +51,8 @@ export async function restoreBackup(db: Db, file: string): Promise<number> {
     await sql`analyze`.execute(db);
     return count;
   } catch (error) {
-    throw new SetupError(`${file} was not restored: ${describeError(error)}.`);
+    const isDamaged = error instanceof SyntaxError || /^Z_/.test((error as NodeJS.ErrnoException).code ?? '');
+    const cause = isDamaged ? "it is cut short, damaged or unpacked, or it isn't a backup" : describeError(error);
+    throw new SetupError(`${file} was not restored: ${cause}.`);
   }
 }

@@ -58,7 +58,7 @@ async function insertOrder(db: Db, order: NewOrder): Promise<{ id: string } | un
     .insertInto('orders')
     .values({
       id: newId(),
-      reference: order.reference ?? null,
+      reference: order.reference || null,
       itemId: item.id,
       itemName: item.name,
       termsId: item.termsId,

@@ -1,5 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
@@ -51,8 +52,9 @@ test.each(MOVES)('a running server restores whole, from %s', async (move) => {
   await expect(restoreBackup(db, file)).rejects.toThrow('already holds data');
   await sql`truncate service_terms cascade`.execute(db);
   await writeFile(`${file}.cut`, (await readFile(file)).subarray(0, -20));
-  await expect(restoreBackup(db, `${file}.cut`)).rejects.toThrow('unexpected end of file');
+  await expect(restoreBackup(db, `${file}.cut`)).rejects.toThrow('cut short');
   await expect(restoreBackup(db, `${file}.missing`)).rejects.toThrow('no such file');
+  expect(gunzipSync(await readFile(file)).toString()).not.toContain('\u2028');
   await restoreBackup(db, file);
 
   const restored = new Client(target.url, nurse.token);

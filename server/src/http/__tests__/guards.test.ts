@@ -126,6 +126,10 @@ test('a socket is dropped once its session has expired', async () => {
 test('the manual and the OpenAPI document name every route', async () => {
   const manual = readFileSync(join(import.meta.dirname, '../../../../docs/api.md'), 'utf8');
   const { paths } = await anonymous.ok('GET', '/openapi.json');
+  expect(paths['/api/operator/orders'].post.requestBody.content['application/json'].schema).toMatchObject({
+    required: ['itemId', 'patientName', 'patientPhone', 'requestedAt'],
+    properties: { patientPhone: { type: 'string' } },
+  });
   for (const { method, url } of routes) {
     expect(manual).toContain(`\`${method} ${url.slice(4)}\``);
     if (!url.endsWith('.json')) expect(paths[url.replace(/:(\w+)/g, '{$1}')]).toHaveProperty(method.toLowerCase());

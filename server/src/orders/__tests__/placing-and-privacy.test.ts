@@ -29,6 +29,9 @@ test.each([
   [{ requestedAt: '2099-01-01T10:00:00' }, /requestedAt.*offset/],
   [{ feeCents: 10.5 }, /feeCents/],
   [{ patientPhone: '123' }, /patientPhone/],
+  [{ lat: 'N/A' }, /lat.*number/],
+  [{ notes: undefined, Note: 'Allergic to iodine' }, /Note.*Write it as notes/],
+  [{ fee_cents: 100 }, /fee_cents.*Write it as feeCents/],
 ])('an order with %j is refused with the cause', async (changes, cause) => {
   await expect(placeOrder(changes)).rejects.toThrow(new RegExp(`400 .*${cause.source}`));
 });
@@ -39,6 +42,17 @@ test.each(['2099-01-08 10:00:00+08:00', '2099-01-08T10:00:00+0800', '2099-01-08 
     expect((await readOrder((await placeOrder({ requestedAt })).id)).requestedAt).toBe('2099-01-08T02:00:00.000Z');
   },
 );
+
+test('an order as a spreadsheet or a map service writes it is read like a tidy one', async () => {
+  const saved = { patientPhone: Number(PATIENT.patientPhone), lat: `${DOOR.lat}`, lng: ` ${DOOR.lng} ` };
+  const ids = new Set();
+  for (const reference of ['', '', null, 1001, '1001']) {
+    const { id } = await placeOrder({ ...saved, reference });
+    expect(await readOrder(id)).toMatchObject({ ...DOOR, patientPhoneMasked: '139****5678' });
+    ids.add(id);
+  }
+  expect(ids.size).toBe(4);
+});
 
 test('a consultation needs no address', async () => {
   const { patientName, patientPhone } = PATIENT;
