@@ -10,6 +10,7 @@ import { CATALOGUE, Client, DOOR, inHours, ON_POSTGRES, PATIENT, startTestServer
 import { startCommand, temporaryFolder } from '../../testing/command';
 
 const OPERATOR_KEY = 'k'.repeat(32);
+const FAILING_DISK = new URL('./failingDisk.mjs', import.meta.url);
 const oneLine = (text) => ({ status: 1, stdout: '', stderr: expect.stringMatching(new RegExp(`^.*${text}.*\n$`)) });
 
 describe.skipIf(ON_POSTGRES)('home-nursing', () => {
@@ -40,7 +41,7 @@ describe.skipIf(ON_POSTGRES)('home-nursing', () => {
     );
   });
 
-  test('the demo prints what a nurse needs, keeps her work through kill -9, and stops cleanly', async () => {
+  test('the demo prints what a nurse needs, keeps her work through kill -9, stops cleanly, and acknowledges no failed sync', async () => {
     const settings = { DATA_DIR: await temporaryFolder(), PORT: '0' };
     const first = startCommand(['demo', '--lang', 'zh'], settings);
     const url = await first.printed(/running at (\S+)/);
@@ -60,6 +61,13 @@ describe.skipIf(ON_POSTGRES)('home-nursing', () => {
     expect(await again.list('/orders/matched')).toHaveLength(10);
     second.child.kill('SIGTERM');
     expect(await second.ended).toMatchObject({ status: 0, stderr: '' });
+
+    const third = startCommand(['demo', '--lang', 'zh'], { ...settings, NODE_OPTIONS: `--import=${FAILING_DISK}` });
+    const onBadDisk = new Client(await third.printed(/running at (\S+)/), token);
+    third.child.kill('SIGUSR2');
+    await third.printed(/The disk has failed/);
+    await expect(onBadDisk.ok('PUT', '/me', { radiusKm: 5 })).rejects.toThrow();
+    expect(await third.ended).toMatchObject({ status: 1, stdout: expect.stringContaining('could not fsync') });
   });
 
   test("the operator's commands publish, verify, place, cancel, pay and settle", async () => {
