@@ -27,6 +27,16 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   return <Stopped title={common.crashed} help={common.crashedHelp} retry={() => void retry()} />;
 }
 
+/** A bare `Slot` lacks the context through which a form asks before it is left. */
+function CurrentRoute(): ReactElement {
+  const { NavigationContent } = Navigator.useContext();
+  return (
+    <NavigationContent>
+      <Slot />
+    </NavigationContent>
+  );
+}
+
 function Routes(): ReactElement | null {
   const { isReady, isSignedIn, failure, retry } = useStartUp();
   if (failure) {
@@ -43,7 +53,7 @@ function Routes(): ReactElement | null {
       <Stack.Protected guard={!isSignedIn}>
         <Navigator.Screen name="sign-in" />
       </Stack.Protected>
-      <Slot />
+      <CurrentRoute />
     </Navigator>
   );
 }
