@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { gaps } from '@/src/design-system';
 import type { Chat } from '@/src/hooks/useChat';
@@ -8,6 +8,10 @@ import { testIds } from '@/src/testing/testIds';
 
 import { MessageBubble } from './MessageBubble';
 import { UnsentBubble } from './UnsentBubble';
+
+function BetweenMessages(): ReactElement {
+  return <View style={styles.between} />;
+}
 
 /** Inverted, so that it opens on the latest message and stays there when the keyboard comes up. */
 export function MessageList({ lines }: Pick<Chat, 'lines'>): ReactElement {
@@ -23,11 +27,13 @@ export function MessageList({ lines }: Pick<Chat, 'lines'>): ReactElement {
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      ItemSeparatorComponent={BetweenMessages}
       renderItem={({ item }) => ('sender' in item ? <MessageBubble message={item} /> : <UnsentBubble message={item} />)}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: gaps.md, paddingHorizontal: gaps.gutter, paddingVertical: gaps.md },
+  between: { height: gaps.md },
+  content: { paddingHorizontal: gaps.gutter, paddingVertical: gaps.md },
 });

@@ -4,8 +4,8 @@ import { FlatList } from 'react-native';
 import { Column } from '@/src/design-system';
 import type { ServerData } from '@/src/hooks/useServerData';
 
+import { cardList } from './cardList';
 import { LoadStatus } from './LoadStatus';
-import { screenBody } from './ScreenFrame';
 
 interface PagedListProps<Item> {
   of: ServerData<Item[]> & { loadMore: () => void };
@@ -23,11 +23,11 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const { of, pull, controls, summary, empty, renderItem } = props;
   return (
     <FlatList
+      {...cardList}
       {...pull}
       tabIndex={0}
       data={of.data}
       keyExtractor={({ id }) => id}
-      contentContainerStyle={screenBody}
       onEndReached={of.loadMore}
       ListHeaderComponent={
         <Column gap="lg">
