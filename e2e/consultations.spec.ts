@@ -49,7 +49,8 @@ test('Text consultation', async ({ backend, openApp }) => {
   await button(page, 'Close consultation').click();
   await page.getByRole('textbox', { name: 'Summary' }).fill('Mild redness. Keep it dry.');
   await button(page, 'Close with this summary').click();
-  await expect(page.getByText('Consultation closed. ¥30.00 earned.')).toBeVisible();
+  await expect(button(page, 'View record')).toBeVisible();
+  expect(await nurse.call('GET', '/earnings')).toMatchObject({ totalCents: 3000 });
   await expect(patient.getByText('This order has ended.')).toBeVisible();
   await expect(patient.getByRole('textbox')).toBeHidden();
 
