@@ -1,7 +1,9 @@
 // Runs every check, and goes on after a failure so that one run shows them all.
+import { join } from 'node:path';
+
 import { installChromium } from './lib/browser';
 import { run, runLine } from './lib/commands';
-import { MOBILE } from './lib/paths';
+import { MOBILE, ROOT } from './lib/paths';
 
 const summary: string[] = [];
 
@@ -21,10 +23,12 @@ async function stage(name: string, work: () => Promise<unknown>): Promise<void> 
   console.log(line);
 }
 
+/** Only the tests need it, so no other command pays for its install script. */
 async function installSqlite(): Promise<void> {
-  await run(process.execPath, ['--eval', "new (require('better-sqlite3'))(':memory:')"], { cwd: MOBILE }).catch(() =>
+  const cwd = join(ROOT, 'node_modules/better-sqlite3');
+  await run(process.execPath, ['--eval', "new (require('.'))(':memory:')"], { cwd }).catch(() =>
     // Where it has to be compiled, optimising would take far longer than it saves the tests.
-    runLine('npm rebuild better-sqlite3 --ignore-scripts=false', { env: { CFLAGS: '-O0', CXXFLAGS: '-O0' } }),
+    runLine('npm run install', { cwd, env: { CFLAGS: '-O0', CXXFLAGS: '-O0' } }),
   );
 }
 
