@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
 import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -15,9 +14,7 @@ const matches = (text: string, pattern: RegExp) => [...text.matchAll(pattern)].m
 
 beforeAll(async () => {
   project = await mkdtemp(join(tmpdir(), 'native-projects-'));
-  for (const name of ['app.config.ts', 'package.json', 'plugins', 'modules', 'assets'].filter((name) =>
-    existsSync(join(MOBILE, name)),
-  )) {
+  for (const name of ['app.config.ts', 'package.json', 'plugins', 'assets']) {
     await cp(join(MOBILE, name), join(project, name), { recursive: true });
   }
   await symlink(join(ROOT, 'node_modules'), join(project, 'node_modules'), 'junction');
@@ -72,10 +69,11 @@ test('the Android project asks for what the app needs and no more, and protects 
   expect(await read('android/gradle.properties')).toContain('expo.sqlite.useSQLCipher=true');
 });
 
-test("the Android build links the app's own location module", () => {
+test('the second source of positions is linked on Android alone', () => {
   const linker = join(ROOT, 'node_modules/expo/bin/autolinking');
-  const linked = execFileSync(process.execPath, [linker, 'resolve', '--platform', 'android', '--json'], {
-    cwd: project,
-  });
-  expect(linked.toString()).toContain('expo.modules.systemlocation.SystemLocationModule');
+  const linkedOn = (platform: string) =>
+    String(execFileSync(process.execPath, [linker, 'react-native-config', '-p', platform, '--json'], { cwd: project }));
+  expect(linkedOn('android')).toContain('@react-native-community/geolocation');
+  expect(linkedOn('ios')).toContain('@react-native-community/netinfo');
+  expect(linkedOn('ios')).not.toContain('@react-native-community/geolocation');
 });

@@ -10,17 +10,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/geolocation', () => require('./standIns/location').geolocationModule);
 jest.mock('@react-native-community/netinfo', () => require('./standIns/netInfo').netInfoModule);
-jest.mock('expo', () => {
-  const actual = jest.requireActual('expo');
-  const requireOptionalNativeModule = (name) =>
-    name === 'SystemLocation' && require('react-native').Platform.OS === 'android'
-      ? require('./standIns/location').systemLocationModule
-      : actual.requireOptionalNativeModule(name);
-  return new Proxy(actual, {
-    get: (module, key) => (key === 'requireOptionalNativeModule' ? requireOptionalNativeModule : module[key]),
-  });
-});
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
   const expoConfig = { scheme: 'homenursing', extra: { apiUrl: require('./host').host.network.url } };

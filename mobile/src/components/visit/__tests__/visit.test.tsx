@@ -114,6 +114,14 @@ describe('location', () => {
     await gps.moveTo(DOOR);
     expect(screen.queryAllByText('0 m to the address')).toHaveLength(isAndroid ? 1 : 0);
   });
+
+  if (isAndroid)
+    test("without Google's services or satellites comes from the network", async () => {
+      Object.assign(gps, { hangs: true, networkPosition: DOOR });
+      const { expectRecord } = await openVisit('depart');
+      await press('Arrive');
+      await expectRecord({ steps: [{}, {}, { step: 'arrive', distanceM: 0, flags: [] }] });
+    });
 });
 
 test('a gap in the route is drawn as a gap: on a map in GCJ-02, or as a sketch on Android', async () => {

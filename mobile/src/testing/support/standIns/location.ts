@@ -9,6 +9,8 @@ const systemWatchers = new Set<(fix) => void>();
 const INITIAL = {
   /** Null is a phone that gets no fix. */
   position: null as { lat: number; lng: number } | null,
+  /** What Android's network provider answers, as from Wi-Fi indoors. */
+  networkPosition: null as { lat: number; lng: number } | null,
   /** How old the position is that a watch opens with. */
   ageMs: 0,
   servicesEnabled: true,
@@ -23,11 +25,11 @@ const INITIAL = {
   answer: 'granted',
 };
 
-const currentFix = (ageMs = 0) =>
-  gps.position && {
-    timestamp: Date.now() - ageMs,
-    coords: { latitude: gps.position.lat, longitude: gps.position.lng, accuracy: 10 },
-  };
+const fixAt = ({ lat, lng }, ageMs = 0) => ({
+  timestamp: Date.now() - ageMs,
+  coords: { latitude: lat, longitude: lng, accuracy: 10 },
+});
+const currentFix = (ageMs = 0) => gps.position && fixAt(gps.position, ageMs);
 
 export const gps = {
   ...structuredClone(INITIAL),
@@ -38,7 +40,7 @@ export const gps = {
   moveTo: (position, ageMs = 0) =>
     act(async () => {
       gps.position = position;
-      systemWatchers.forEach((watcher) => watcher({ ...position, ageMs }));
+      if (ageMs === 0) systemWatchers.forEach((watcher) => watcher(currentFix()));
       if (gps.hangs) return;
       watchers.forEach((watcher) => watcher(currentFix(ageMs)));
       for (const name of runningTasks.keys()) {
@@ -92,12 +94,15 @@ export const locationModule = {
   hasStartedLocationUpdatesAsync: async (name) => runningTasks.has(name),
 };
 
-/** The app's own module, which only Android has. */
-export const systemLocationModule = {
-  addListener: (_event, watcher) => {
+/** Android's own providers. A watch gives only new positions, never the last known one. */
+export const geolocationModule = {
+  setRNConfiguration: () => undefined,
+  watchPosition: (watcher) => {
     systemWatchers.add(watcher);
-    return { remove: () => systemWatchers.delete(watcher) };
+    return watcher;
   },
+  clearWatch: (watcher) => void systemWatchers.delete(watcher),
+  getCurrentPosition: (give) => gps.networkPosition && setTimeout(() => give(fixAt(gps.networkPosition))),
 };
 
 export const taskManagerModule = {
