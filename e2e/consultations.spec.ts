@@ -12,6 +12,7 @@ const button = (page: Page, name: string | RegExp) => page.getByRole('button', {
 async function write(page: Page, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
   await button(page, 'Send').click();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('');
 }
 
 async function choosePicture(page: Page, opener: string, content?: Buffer) {

@@ -20,9 +20,10 @@ export function useComposer(orderId: string): Composer {
   const text = draft.value ?? '';
 
   const words = useMutation({
-    mutationFn: (typed: string) => sendText(orderId, typed),
+    mutationFn: (typed: string) => sendText(orderId, typed.trim()),
     // The draft goes only after the message is queued, so that no kill in between can lose her words.
-    onSuccess: () => draft.setValue(null),
+    // What she has typed since then stays.
+    onSuccess: (_, typed) => draft.setValue(text.replace(typed, '') || null),
   });
   const picture = useMutation({
     mutationFn: async (source: PhotoSource) => {
@@ -38,7 +39,7 @@ export function useComposer(orderId: string): Composer {
     setText: (typed) => draft.setValue(typed || null),
     send: () => {
       picture.reset();
-      if (!words.isPending) words.mutate(text.trim());
+      if (!words.isPending) words.mutate(text);
     },
     sendPicture: picture.mutate,
     isPreparingPicture: picture.isPending,
