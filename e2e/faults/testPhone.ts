@@ -24,7 +24,7 @@ export class TestPhone {
   readonly account = createObservable<Account | null>(null);
   clockAheadMs = 0;
   timeoutMs = 20_000;
-  pacing: Pacing = { firstRetryMs: 5, longestRetryMs: 100, routeBatchMs: 50 };
+  pacing: Pacing = { firstRetryMs: 5, longestRetryMs: 100, routeBatchMs: 50, afterTapMs: 0 };
   /** Asked before and after each statement and file write. True kills the app there. */
   diesNow = (): boolean => false;
   /** Hears of each image that is read for an upload. */

@@ -17,7 +17,7 @@ export interface UnsentWork {
   visitUnderWay: boolean;
 }
 
-export interface Outbox extends Refresher, Uploader, Pick<Ledger, 'visits'> {
+export interface Outbox extends Refresher, Omit<Uploader, 'giveWayTo'>, Pick<Ledger, 'visits'> {
   record: RecordOnVisit;
   correct: (nurseId: string, orderId: string, itemId: string, correction: Correction) => Promise<void>;
   countUnsent: (nurseId: string) => Promise<UnsentWork>;
@@ -30,9 +30,13 @@ export async function openOutbox(world: Surroundings): Promise<Outbox> {
   const { store, images, now } = world;
   const ledger = await openLedger(store, now);
   const parts = { ...world, ledger };
+  const record = createRecorder(parts);
   const refresher = createRefresher(parts);
   // A refresh that fails here is made up for by the next catch-up, and the acknowledged items show meanwhile.
-  const uploader = startUploader(parts, (orderId) => void refresher.refreshVisit(orderId).catch(() => undefined));
+  const { giveWayTo, ...uploader } = startUploader(
+    parts,
+    (orderId) => void refresher.refreshVisit(orderId).catch(() => undefined),
+  );
 
   async function removeVisits(isDue: (visit: StoredVisit) => boolean): Promise<void> {
     for (const { nurseId, record } of ledger.visits.get()) {
@@ -44,7 +48,10 @@ export async function openOutbox(world: Surroundings): Promise<Outbox> {
     ...refresher,
     ...uploader,
     visits: ledger.visits,
-    record: createRecorder(parts),
+    record: (nurseId, orderId, entry) => {
+      const saving = record(nurseId, orderId, entry);
+      return entry.type === 'step' || entry.type === 'signature' ? giveWayTo(saving) : saving;
+    },
     correct: (nurseId, orderId, itemId, correction) =>
       ledger.change(nurseId, orderId, (visit) => visit && withCorrection(visit, itemId, correction, world)),
     countUnsent: async (nurseId) => {

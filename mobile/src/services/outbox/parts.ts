@@ -10,11 +10,12 @@ export interface Account {
   token: string;
 }
 
-/** The first wait after a failure, the longest one, and the pause between route batches. */
+/** The first wait after a failure, the longest one, the pause between route batches, and the one after a tap. */
 export interface Pacing {
   firstRetryMs: number;
   longestRetryMs: number;
   routeBatchMs: number;
+  afterTapMs: number;
 }
 
 /** All that the outbox knows of the world. */

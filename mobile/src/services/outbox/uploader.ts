@@ -26,10 +26,12 @@ export interface Uploader {
   uploading: Observable<ReadonlySet<string>>;
   /** Ends every wait, and sends again what seems stuck on a connection that has gone. */
   retryNow: () => void;
+  /** Starts no step's upload until this is saved and has had time to be drawn, so that a slow phone shows it first. */
+  giveWayTo: <Result>(saving: Promise<Result>) => Promise<Result>;
   stop: () => void;
 }
 
-const PACING: Pacing = { firstRetryMs: 1000, longestRetryMs: 30_000, routeBatchMs: 30_000 };
+const PACING: Pacing = { firstRetryMs: 1000, longestRetryMs: 30_000, routeBatchMs: 30_000, afterTapMs: 200 };
 const LANES: Lane[] = ['incidents', 'steps', 'route', 'evidence'];
 const STUCK_AFTER_MS = 2000;
 
@@ -65,6 +67,7 @@ export function startUploader(parts: OutboxParts, onAnswered: (orderId: string) 
   const uploading = createObservable<ReadonlySet<string>>(new Set());
   const lanes = new Map<string, LaneState>();
   const oneImageAtATime = takeTurns();
+  let tapsAhead = 0;
   let stopped = false;
 
   /** Gives the server's answer, or null if the item is no longer to be sent. */
@@ -141,7 +144,7 @@ export function startUploader(parts: OutboxParts, onAnswered: (orderId: string) 
       const orderId = visit.record.order.id;
       for (const lane of LANES) {
         const item = nextIn(visit, lane);
-        if (!item) continue;
+        if (!item || (lane === 'steps' && tapsAhead > 0)) continue;
         const state = lanes.get(`${orderId} ${lane}`) ?? { busy: false, failures: 0 };
         lanes.set(`${orderId} ${lane}`, state);
         // The pause between route batches ends with the visit.
@@ -166,12 +169,23 @@ export function startUploader(parts: OutboxParts, onAnswered: (orderId: string) 
     resume(lanes.values());
   }
 
+  function giveWayTo<Result>(saving: Promise<Result>): Promise<Result> {
+    tapsAhead += 1;
+    return saving.finally(() =>
+      setTimeout(() => {
+        tapsAhead -= 1;
+        wake();
+      }, pacing.afterTapMs),
+    );
+  }
+
   const subscriptions = [ledger.visits.subscribe(wake), account.subscribe(retryNow)];
   wake();
 
   return {
     uploading,
     retryNow,
+    giveWayTo,
     stop: () => {
       stopped = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());

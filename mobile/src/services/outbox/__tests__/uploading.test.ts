@@ -11,7 +11,7 @@ const sceneAfter = stageScenes();
 const STARTED = ['contact', 'depart', 'arrive', 'start'];
 const FINISHED = ['checklist Healing well', 'signature', 'complete'];
 const threePhotos = () => Promise.all([20, 40, 60].map(photoEntry));
-const SLOW = { pacing: { firstRetryMs: 600_000, longestRetryMs: 600_000, routeBatchMs: 600_000 } };
+const SLOW = { pacing: { firstRetryMs: 600_000, longestRetryMs: 600_000, routeBatchMs: 600_000, afterTapMs: 0 } };
 
 function gate() {
   const door = { isReached: false };
