@@ -7,6 +7,9 @@ import { CareRefusal, recordCare } from '@/src/services/care';
 import type { VisitEntry } from '@/src/services/outbox/recorder';
 import { buzz } from '@/src/utils/haptics';
 
+/** Most saves are over sooner, and drawing a spinner first would only hold them up. */
+const BUSY_AFTER_MS = 200;
+
 export interface Recorder {
   isBusy: boolean;
   /** Why the last try saved nothing. */
@@ -29,7 +32,7 @@ export function useRecorder(orderId: string): Recorder {
     attempt: (action, describe = describeFailure) => {
       if (running.current) return;
       running.current = true;
-      setBusy(true);
+      const slow = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
       setProblem(null);
       void action()
         .catch((error: unknown) => {
@@ -37,6 +40,7 @@ export function useRecorder(orderId: string): Recorder {
           setProblem(error instanceof CareRefusal ? words.visit.movedOn : describe(error));
         })
         .finally(() => {
+          clearTimeout(slow);
           running.current = false;
           setBusy(false);
         });

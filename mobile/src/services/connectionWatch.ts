@@ -13,7 +13,8 @@ const PROBE_TIMEOUT_MS = 8000;
 
 /** The HTTP client reports the outcome. */
 export async function probeServer(signal?: AbortSignal): Promise<void> {
-  await api.get('/health', { timeout: PROBE_TIMEOUT_MS, signal }).catch(() => undefined);
+  // A browser would hold this request back behind a hung one for the same address.
+  await api.get('/health', { params: { at: Date.now() }, timeout: PROBE_TIMEOUT_MS, signal }).catch(() => undefined);
 }
 
 /** Null while there is nothing to find out, and in the background, where the uploads' own retries are enough. */

@@ -16,8 +16,8 @@ import { words } from '@/src/i18n/words';
 import { refreshHall } from '@/src/services/offers';
 import { testIds } from '@/src/testing/testIds';
 
-/** Two screens of cards each way, drawn a few at a time so that no frame takes long on a slow phone. */
-const DRAWING = { initialNumToRender: 6, windowSize: 5, maxToRenderPerBatch: 2, updateCellsBatchingPeriod: 16 };
+/** Three screens of cards each way, drawn a few at a time so that no frame takes long on a slow phone. */
+const DRAWING = { initialNumToRender: 6, windowSize: 7, maxToRenderPerBatch: 2, updateCellsBatchingPeriod: 16 };
 
 export default function OrderHallScreen(): ReactElement {
   const nurse = useNurse().data;

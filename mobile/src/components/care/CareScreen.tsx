@@ -4,6 +4,7 @@ import { Keyboard, View, type ScrollView } from 'react-native';
 
 import { Notice } from '@/src/components/shared';
 import { UploadSummary } from '@/src/components/uploads/UploadSummary';
+import { Afterwards } from '@/src/components/visit/Afterwards';
 import { LocationNotice } from '@/src/components/visit/LocationNotice';
 import { NextStepButton } from '@/src/components/visit/NextStepButton';
 import { PatientCard, PatientNotes } from '@/src/components/visit/PatientCard';
@@ -95,11 +96,13 @@ export function CareScreen({ visit }: { visit: VisitView }): ReactElement {
               onRow={(key, row) => void rows.set(key, row)}
             />
           )}
-          <PhotosCard photos={visit.photos} actions={photoActions} />
-          <LocationNotice isUnderWay={visit.underWay} />
-          <PatientCard hidesNotes order={order} />
-          <UploadSummary orderId={order.id} />
-          <VisitTimeline acceptedAt={order.acceptedAt} items={visit.timeline} />
+          <Afterwards>
+            <PhotosCard photos={visit.photos} actions={photoActions} />
+            <LocationNotice isUnderWay={visit.underWay} />
+            <PatientCard hidesNotes order={order} />
+            <UploadSummary orderId={order.id} />
+            <VisitTimeline acceptedAt={order.acceptedAt} items={visit.timeline} />
+          </Afterwards>
         </Column>
       </View>
     </VisitFrame>

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useDeferredValue, useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Svg, { Path, Rect } from 'react-native-svg';
@@ -29,6 +29,8 @@ interface SignaturePadProps {
 
 export function SignaturePad({ ref, signerName, problem, onStroke }: SignaturePadProps): ReactElement {
   const height = Math.min(sizes.map, Math.round(useWindowDimensions().height * SHARE_OF_SCREEN));
+  // The drawing and gesture libraries are slow to start, so the screen shows first.
+  const hasPaper = useDeferredValue(true, false);
   const drawing = useRef<Svg>(null);
   const [strokes, setStrokes] = useState<Strokes>([]);
   const [size, setSize] = useState<PadSize>({ width: sizes.phoneColumn, height: sizes.map });
@@ -62,29 +64,33 @@ export function SignaturePad({ ref, signerName, problem, onStroke }: SignaturePa
 
   return (
     <GestureHandlerRootView style={[styles.frame, problem !== null && styles.refused]}>
-      <GestureDetector gesture={pen}>
-        <View
-          accessible
-          role="img"
-          aria-label={care.pad}
-          testID={testIds.signaturePad}
-          collapsable={false}
-          style={{ height }}
-          onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
-        >
-          <Svg ref={drawing} width="100%" height="100%">
-            <Rect width="100%" height="100%" fill={colors.card} />
-            <Path
-              d={pathOf(strokes)}
-              fill="none"
-              stroke={colors.ink}
-              strokeWidth={sizes.edge}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          </Svg>
-        </View>
-      </GestureDetector>
+      {hasPaper ? (
+        <GestureDetector gesture={pen}>
+          <View
+            accessible
+            role="img"
+            aria-label={care.pad}
+            testID={testIds.signaturePad}
+            collapsable={false}
+            style={{ height }}
+            onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+          >
+            <Svg ref={drawing} width="100%" height="100%">
+              <Rect width="100%" height="100%" fill={colors.card} />
+              <Path
+                d={pathOf(strokes)}
+                fill="none"
+                stroke={colors.ink}
+                strokeWidth={sizes.edge}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              />
+            </Svg>
+          </View>
+        </GestureDetector>
+      ) : (
+        <View style={{ height }} />
+      )}
       <View style={[styles.invitation, { height }]}>
         {problem ? (
           <AppText role="alert" variant="strong" color="danger" align="center">

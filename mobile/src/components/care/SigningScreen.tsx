@@ -3,6 +3,7 @@ import { useCallback, useRef, useState, type ReactElement } from 'react';
 
 import { Chip } from '@/src/components/form';
 import { Button, Notice } from '@/src/components/shared';
+import { Afterwards } from '@/src/components/visit/Afterwards';
 import { NextStepButton } from '@/src/components/visit/NextStepButton';
 import { VisitFrame } from '@/src/components/visit/VisitFrame';
 import { useNurseId } from '@/src/context/NurseContext';
@@ -87,7 +88,9 @@ export function SigningScreen({ visit }: { visit: VisitView }): ReactElement {
 
   return (
     <VisitFrame visit={visit} footer={footer}>
-      <CareSummary visit={visit} />
+      <Afterwards>
+        <CareSummary visit={visit} />
+      </Afterwards>
       {isNaming && (
         <SignerSheet
           signer={choice}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { gaps } from '@/src/design-system';
@@ -11,9 +11,9 @@ const styles = StyleSheet.create({
   header: { paddingBottom: gaps.lg },
 });
 
-function BetweenCards(): ReactElement {
+const BetweenCards = memo(function BetweenCards(): ReactElement {
   return <View style={styles.between} />;
-}
+});
 
 /**
  * The props that space a `FlatList` of cards. The space must be part of each cell: the list finds no cell at an offset
