@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, Notice, Tappable } from '@/src/components/shared';
@@ -34,7 +34,11 @@ function WaitingRow({ orderId, entry }: { orderId: string; entry: WaitingItem })
 }
 
 /** What waits on one visit, in the order that she recorded it. */
-export function WaitingCard({ visit: { order, waiting } }: { visit: VisitView }): ReactElement {
+export const WaitingCard = memo(function WaitingCard({
+  visit: { order, waiting },
+}: {
+  visit: VisitView;
+}): ReactElement {
   const isHeldUp = waiting.slice(0, -1).some(({ refusal }) => refusal);
   return (
     <Card>
@@ -57,7 +61,7 @@ export function WaitingCard({ visit: { order, waiting } }: { visit: VisitView })
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingTop: gaps.sm, borderTopWidth: sizes.hairline, borderColor: colors.hairline },
