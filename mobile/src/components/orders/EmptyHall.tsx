@@ -31,7 +31,7 @@ export function EmptyHall({ nurse }: { nurse: Nurse | undefined }): ReactElement
           tone="warning"
           title={hall.obstacle[name]}
           detail={hall.open[path]}
-          onPress={() => router.push(path)}
+          onPress={() => router.navigate(path)}
         />
       ))}
     </Column>

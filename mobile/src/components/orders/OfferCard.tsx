@@ -12,7 +12,7 @@ import { describePlace, describeTime, PLACE_ICONS } from './describeOffer';
 /** `today` changes at midnight, when "Tomorrow" on an unchanged offer must become "Today". */
 export const OfferCard = memo(function OfferCard({ offer }: { offer: Offer; today: string }): ReactElement {
   return (
-    <Card testID={testIds.orderCard(offer.id)} onPress={() => router.push(`/order/${offer.id}`)}>
+    <Card testID={testIds.orderCard(offer.id)} onPress={() => router.navigate(`/order/${offer.id}`)}>
       <TitleAndMark title={offer.itemName}>
         {offer.clash ? <Badge tone="warning" label={words.hall.clashMark} /> : <StateMark state={offer.state} />}
       </TitleAndMark>

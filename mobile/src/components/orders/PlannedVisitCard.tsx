@@ -14,7 +14,7 @@ export function PlannedVisitCard({ visit }: { visit: VisitView }): ReactElement 
   const { order, progress, underWay, finished, cancelledByOperator } = visit;
   const unread = useUnreadCount(order.id);
   return (
-    <Card edge={underWay} tone="warning" onPress={() => router.push(`/visit/${order.id}`)}>
+    <Card edge={underWay} tone="warning" onPress={() => router.navigate(`/visit/${order.id}`)}>
       <TitleAndMark title={order.itemName}>
         <StateMark state={cancelledByOperator ? 'cancelled' : progress.state} />
       </TitleAndMark>

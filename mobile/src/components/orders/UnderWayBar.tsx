@@ -16,7 +16,7 @@ export function UnderWayBar(): ReactElement | null {
       icon="location-arrow"
       text={`${words.common.orderState[progress.state]} · ${order.itemName}`}
       purpose={words.hall.visits.resume}
-      onPress={() => router.push(`/visit/${order.id}`)}
+      onPress={() => router.navigate(`/visit/${order.id}`)}
     />
   );
 }

@@ -25,7 +25,7 @@ export function UnsentChats({ messages }: { messages: readonly Unsent[] }): Reac
         tone={refused.length > 0 ? 'danger' : 'warning'}
         title={refused.length > 0 ? uploads.messagesRefused(refused.length) : uploads.messagesWaiting(inChat.length)}
         detail={preview(first?.text ?? uploads.item.photo)}
-        onPress={() => router.push(`/chat/${orderId}`)}
+        onPress={() => router.navigate(`/chat/${orderId}`)}
       />
     );
   });

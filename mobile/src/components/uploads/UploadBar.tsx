@@ -16,7 +16,7 @@ export function UploadBar(): ReactElement | null {
       tone={summary.hasRefusal ? 'danger' : 'warning'}
       text={summary.line}
       purpose={uploads.review}
-      onPress={() => router.push('/uploads')}
+      onPress={() => router.navigate('/uploads')}
     />
   );
 }

@@ -12,7 +12,7 @@ export function UploadSummary({ orderId }: { orderId: string }): ReactElement | 
   if (!summary) return null;
   return (
     <Notice tone={summary.hasRefusal ? 'danger' : 'warning'} text={summary.line}>
-      <Button variant="plain" label={uploads.review} onPress={() => router.push('/uploads')} />
+      <Button variant="plain" label={uploads.review} onPress={() => router.navigate('/uploads')} />
     </Notice>
   );
 }
