@@ -3,7 +3,16 @@ import { request } from 'node:http';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startCluster } from '../../../scripts/lib/postgres';
-import { Client, createDatabase, ON_POSTGRES, randomPhone, startTestServer, stepInput, TestNurse } from '../testing';
+import {
+  Client,
+  createDatabase,
+  inHours,
+  ON_POSTGRES,
+  randomPhone,
+  startTestServer,
+  stepInput,
+  TestNurse,
+} from '../testing';
 import { startCommand } from '../testing/command';
 
 const via = (url, { token, id, phone }) => new TestNurse(url, token, id, phone);
@@ -64,6 +73,22 @@ describe.runIf(ON_POSTGRES)('two servers on one PostgreSQL', () => {
     await one.anonymous.ok('POST', '/auth/code', { phone });
     expect((await other.anonymous.send('POST', '/auth/code', { phone })).status).toBe(429);
     await other.anonymous.ok('POST', '/auth/verify', { phone, code: one.codes.get(phone) });
+  });
+
+  test('book each nurse once and never deadlock, when all ask both for the same clashing orders', async () => {
+    const [one, other] = await twoServers();
+    const nurses = await Promise.all(Array.from({ length: 8 }, () => one.addNurse()));
+    for (let day = 1; day <= 5; day++) {
+      const orders = await Promise.all(nurses.map(() => one.placeOrder({ requestedAt: inHours(24 * day) })));
+      const asks = nurses.flatMap((nurse) => orders.map(({ id }) => ({ nurse, id })));
+      // In opposite orders, so that the two servers' shared commits want each other's locks.
+      const replies = await Promise.all([
+        ...asks.map(({ nurse, id }) => nurse.accept(id)),
+        ...asks.toReversed().map(({ nurse, id }) => via(other.url, nurse).accept(id)),
+      ]);
+      expect(new Set(replies.map(({ status }) => status))).toEqual(new Set([200, 409]));
+      for (const nurse of nurses) expect(await nurse.list('/orders/active')).toHaveLength(day);
+    }
   });
 
   test('take turns at one visit, though each remembers an older state of it', async () => {
