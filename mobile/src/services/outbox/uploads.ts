@@ -8,14 +8,13 @@ import { createObservable, type Observable, type Unsubscribe } from '@/src/utils
 import { phoneOutbox } from './phoneOutbox';
 
 export interface RefreshState {
-  isRefreshing: boolean;
   /** Why the last refresh failed, or null. */
   failure: unknown;
   /** When her visits last came from the server, or null if that was never or over a day ago. */
   refreshedAt: number | null;
 }
 
-const NOT_YET: RefreshState = { isRefreshing: true, failure: null, refreshedAt: null };
+const NOT_YET: RefreshState = { failure: null, refreshedAt: null };
 const REFRESH_MARK = 'visits-refreshed';
 const SWEEP_EVERY_MS = 60 * 60 * 1000;
 
@@ -31,16 +30,15 @@ export async function refreshVisits(): Promise<void> {
   const report = (news: Partial<RefreshState>): void => {
     if (thisRefresh === latestRefresh) refreshState.set({ ...refreshState.get(), ...news });
   };
-  report({ isRefreshing: true });
   try {
     const outbox = await phoneOutbox();
     if (!refreshState.get().refreshedAt)
       report({ refreshedAt: (await readSavedCopy(nurseId, REFRESH_MARK))?.savedAt ?? null });
     await outbox.refreshAll();
-    report({ isRefreshing: false, failure: null, refreshedAt: Date.now() });
+    report({ failure: null, refreshedAt: Date.now() });
     if (thisRefresh === latestRefresh) await writeSavedCopy(nurseId, REFRESH_MARK, true);
   } catch (failure) {
-    report({ isRefreshing: false, failure });
+    report({ failure });
   }
 }
 
