@@ -66,6 +66,27 @@ test('photos are stored upright, a bad file costs no other, and nine is the limi
   await expect.poll(attachments).toHaveLength(8);
 });
 
+test('Completion requires a signature', async ({ backend, openApp }) => {
+  const nurse = await backend.readyNurse();
+  const { id } = await backend.orderAfter('checklist', nurse);
+  const { page } = await openApp({ nurse, path: `/visit/${id}`, position: DOOR });
+  const readRecord = () => nurse.call<ServiceRecord>('GET', `/records/${id}`);
+
+  await tapButton(page, 'Get signature');
+  await tapButton(page, 'Complete');
+  await expect(page.getByText('A signature is required.')).toBeVisible();
+  await expect(page.getByText('¥').filter({ visible: true })).toHaveCount(0);
+  expect(await readRecord()).toMatchObject({ order: { state: 'in_service' }, earning: null });
+
+  await drawSignature(page);
+  await tapButton(page, 'Complete');
+  await expect(page.getByText('Pending', { exact: true })).toBeVisible();
+  expect(await readRecord()).toMatchObject({
+    order: { state: 'completed' },
+    earning: { state: 'pending', amountCents: 15_000 },
+  });
+});
+
 test('a dot is no signature, changed answers need a new one, and a relative signs by name', async ({
   backend,
   openApp,

@@ -1,10 +1,12 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { Image, Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SignInCard } from '@/src/components/account/SignInCard';
-import { AppText, colors, Column, gaps, IconDisc } from '@/src/design-system';
+import { AppText, colors, Column, gaps, sizes } from '@/src/design-system';
 import { words } from '@/src/i18n/words';
+
+const APP_ICON = require('@/assets/images/rounded-icon.png') as number;
 
 export default function SignInScreen(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
@@ -23,7 +25,7 @@ export default function SignInScreen(): ReactElement {
         contentContainerStyle={[styles.body, { paddingBottom: bottom + gaps.gutter }]}
       >
         <Column align="center" gap="sm">
-          <IconDisc large name="heartbeat" />
+          <Image aria-hidden accessibilityIgnoresInvertColors source={APP_ICON} style={styles.icon} />
           <AppText variant="display" align="center" color="primary">
             {words.common.appName}
           </AppText>
@@ -36,5 +38,6 @@ export default function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.canvas },
+  icon: { width: sizes.discLarge, height: sizes.discLarge },
   body: { flexGrow: 1, justifyContent: 'center', gap: gaps.xxl, padding: gaps.gutter },
 });

@@ -27,7 +27,7 @@ export function LoadStatus({ of }: { of: ServerData<unknown> }): ReactElement | 
     );
   }
   if (!failure && !isOffline) return null;
-  const copyTime = savedAt ? ` ${common.copyTime(formatDayAndTime(savedAt))}` : '';
+  const copyTime = savedAt ? `\n${common.copyTime(formatDayAndTime(savedAt))}` : '';
   return (
     <Notice tone="warning" text={`${isOffline ? common.offlineCopy : common.staleCopy}${copyTime}`}>
       {retry}
