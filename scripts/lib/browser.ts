@@ -4,6 +4,24 @@ import { chromium, type LaunchOptions } from '@playwright/test';
 
 import { findOnPath, installDebianPackages, runLine } from './commands';
 
+const DISABLED_FEATURES = [
+  // Each window would start a renderer for its unseen address bar, which took a quarter of the journeys' CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Chromium reads only the last such list, so these repeat what matters of Playwright's own.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string | undefined {
   const downloaded = chromium.executablePath();
   return (
@@ -30,6 +48,7 @@ export function chromiumOptions(): LaunchOptions {
     args: [
       '--disable-gpu',
       '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       // A call between two pages gets a test tone for a microphone, and connects over loopback.
       '--use-fake-device-for-media-stream',
       '--allow-loopback-in-peer-connection',
