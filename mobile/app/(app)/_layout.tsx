@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ConversationWatch } from '@/src/components/chat/ConversationWatch';
 import { MatchWatch } from '@/src/components/orders/MatchWatch';
 import { NurseIdContext } from '@/src/context/NurseContext';
+import { ToastScope } from '@/src/context/ToastContext';
 import { useObserved } from '@/src/hooks/useObserved';
 import { refetchAfresh } from '@/src/services/queryClient';
 import { connectRealtime, realtime } from '@/src/services/realtime';
@@ -16,11 +17,13 @@ export default function SignedInArea(): ReactElement | null {
   return (
     account && (
       <NurseIdContext key={account.nurseId} value={account.nurseId}>
-        <ConversationWatch />
-        <MatchWatch />
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="(tabs)" />
-        </Stack>
+        <ToastScope>
+          <ConversationWatch />
+          <MatchWatch />
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" />
+          </Stack>
+        </ToastScope>
       </NurseIdContext>
     )
   );

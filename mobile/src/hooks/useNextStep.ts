@@ -5,11 +5,11 @@ import { stepHere } from '@/src/services/care';
 import { waitForPreciseFix } from '@/src/services/location/position';
 import { askToTrack } from '@/src/services/location/tracking';
 import { planOf } from '@/src/services/outbox/items';
+import { myVisits } from '@/src/services/outbox/myVisits';
 import type { VisitView } from '@/src/services/outbox/visitView';
 import { buzz } from '@/src/utils/haptics';
 
 import { useDraft, type Draft } from './useDraft';
-import { useOpenVisits } from './useOpenVisits';
 import { useRecorder } from './useRecorder';
 
 const EARLY_MS = 3 * HOUR_MS;
@@ -32,17 +32,17 @@ export interface NextStep {
 
 export function useNextStep({ order }: VisitView, state: TapState): NextStep {
   const { isBusy, problem, attempt, record } = useRecorder(order.id);
-  const { underWay } = useOpenVisits();
   const contactNote = useDraft<string>(order.id, 'contact-note');
   const [obstacle, setObstacle] = useState<Obstacle | null>(null);
 
   async function confirm(): Promise<void> {
     const payload = { outcome: 'confirmed' as const, note: contactNote.value?.trim() || undefined };
     await record(stepHere({ step: 'contact', payload }));
-    contactNote.setValue(null);
+    if (contactNote.value !== null) contactNote.setValue(null);
   }
 
   async function depart(mayBeEarly = false): Promise<void> {
+    const underWay = myVisits.get()?.find((visit) => visit.underWay);
     if (underWay) return setObstacle({ kind: 'other_visit', orderId: underWay.order.id });
     if (!mayBeEarly && epochMs(order.requestedAt) - Date.now() > EARLY_MS) return setObstacle({ kind: 'early' });
     setObstacle(null);

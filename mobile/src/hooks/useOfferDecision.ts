@@ -1,8 +1,8 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { showToast } from '@/src/components/shared';
 import { useNurseId } from '@/src/context/NurseContext';
+import { useShowToast, type ShowToast } from '@/src/context/ToastContext';
 import { describeFailure } from '@/src/i18n/failures';
 import { words } from '@/src/i18n/words';
 import { online } from '@/src/services/connection';
@@ -41,19 +41,19 @@ export interface OfferDecision {
   pass: () => void;
 }
 
-function offerUndo(id: string): void {
+function offerUndo(id: string, showToast: ShowToast): void {
   const onPress = (): void =>
     void undoPass(id).catch((error: unknown) => showToast(describeFailure(error), { tone: 'danger' }));
   showToast(wording.passed, { tone: 'neutral', action: { label: wording.undo, onPress } });
 }
 
-function leave(id: string, outcome: Outcome): void {
+function leave(id: string, outcome: Outcome, showToast: ShowToast): void {
   dropOffer(id);
   if (outcome.status === 'hers') {
     buzz('success');
     return router.replace(outcome.kind === 'visit' ? `/visit/${id}` : `/consultation/${id}`);
   }
-  if (outcome.status === 'passed') offerUndo(id);
+  if (outcome.status === 'passed') offerUndo(id, showToast);
   else {
     buzz('error');
     showToast(wording.taken, { tone: 'warning' });
@@ -63,6 +63,7 @@ function leave(id: string, outcome: Outcome): void {
 
 /** Accept and Pass. The screen is left once the order is settled, by her own choice or by the server's news. */
 export function useOfferDecision(id: string): OfferDecision {
+  const showToast = useShowToast();
   const nurseId = useNurseId();
   const detail = useServerData(['hall', 'order', id], () => fetchStanding(nurseId, id));
   const [pending, setPending] = useState<Choice | null>(null);
@@ -77,8 +78,8 @@ export function useOfferDecision(id: string): OfferDecision {
     useCallback(() => {
       if (!outcome || outcome.status === 'open' || hasLeft.current) return;
       hasLeft.current = true;
-      leave(id, outcome);
-    }, [id, outcome]),
+      leave(id, outcome, showToast);
+    }, [id, outcome, showToast]),
   );
 
   // A notification or a link can open this screen before the hall has asked where she is.

@@ -4,7 +4,7 @@ import { myVisits } from '@/src/services/outbox/myVisits';
 import { refreshVisits, visitsRefresh, type RefreshState } from '@/src/services/outbox/uploads';
 import type { VisitView } from '@/src/services/outbox/visitView';
 
-import { useObserved } from './useObserved';
+import { useObservedLater } from './useObserved';
 
 export interface OpenVisits extends RefreshState {
   /** Soonest first: the unfinished ones, those with uploads waiting, and for a day those that the operator cancelled. */
@@ -16,8 +16,8 @@ export interface OpenVisits extends RefreshState {
 }
 
 export function useOpenVisits(): OpenVisits {
-  const all = useObserved(myVisits);
-  const state = useObserved(visitsRefresh);
+  const all = useObservedLater(myVisits);
+  const state = useObservedLater(visitsRefresh);
   return useMemo(() => {
     const visits = (all ?? []).filter(
       (visit) => !visit.finished || visit.cancelledByOperator || visit.waiting.length > 0,

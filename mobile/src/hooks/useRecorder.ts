@@ -5,6 +5,7 @@ import { describeFailure } from '@/src/i18n/failures';
 import { words } from '@/src/i18n/words';
 import { CareRefusal, recordCare } from '@/src/services/care';
 import type { VisitEntry } from '@/src/services/outbox/recorder';
+import { announceSaved } from '@/src/services/savedStep';
 import { buzz } from '@/src/utils/haptics';
 
 /** Most saves are over sooner, and drawing a spinner first would only hold them up. */
@@ -47,7 +48,8 @@ export function useRecorder(orderId: string): Recorder {
     },
     record: async (entry) => {
       await recordCare(nurseId, orderId, entry);
-      buzz('success');
+      if (entry.type === 'step') announceSaved(entry.step);
+      else buzz('success');
     },
   };
 }

@@ -1,8 +1,11 @@
-import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { myVisits } from '@/src/services/outbox/myVisits';
 import { refreshVisit } from '@/src/services/outbox/uploads';
 import type { VisitView } from '@/src/services/outbox/visitView';
+import { drawLater } from '@/src/utils/drawLater';
+
+import { useObservedLater } from './useObserved';
 
 export interface VisitLookup {
   /** Null when it isn't on this phone: still loading, out of reach (see `failure`), or not a visit of hers. */
@@ -15,15 +18,13 @@ export interface VisitLookup {
 
 /** One visit, straight from the phone. The server's record is fetched behind it. */
 export function useVisit(orderId: string): VisitLookup {
-  const find = (): VisitView | null => myVisits.get()?.find(({ order }) => order.id === orderId) ?? null;
-  const visit = useSyncExternalStore(myVisits.subscribe, find, find);
+  const visit = useObservedLater(myVisits)?.find(({ order }) => order.id === orderId) ?? null;
   const [fetched, setFetched] = useState<{ orderId: string; failure: unknown }>();
 
   const refresh = useCallback(() => {
-    refreshVisit(orderId).then(
-      () => setFetched({ orderId, failure: null }),
-      (failure: unknown) => setFetched({ orderId, failure }),
-    );
+    // Later, like the visit itself, or the end of loading could be drawn before the visit.
+    const finish = (failure: unknown): void => drawLater(() => setFetched({ orderId, failure }));
+    refreshVisit(orderId).then(() => finish(null), finish);
   }, [orderId]);
   useEffect(refresh, [refresh]);
 

@@ -6,7 +6,7 @@ import { AcceptingSwitch } from '@/src/components/orders/AcceptingSwitch';
 import { EmptyHall } from '@/src/components/orders/EmptyHall';
 import { OfferCard } from '@/src/components/orders/OfferCard';
 import { VerificationNotice } from '@/src/components/orders/VerificationNotice';
-import { Button, cardList, LoadStatus, ScreenFrame } from '@/src/components/shared';
+import { cardList, LoadStatus, RefreshButton, ScreenFrame } from '@/src/components/shared';
 import { Column } from '@/src/design-system';
 import { useNurse } from '@/src/hooks/useNurse';
 import { useHallUpkeep, useOffers } from '@/src/hooks/useOffers';
@@ -28,20 +28,7 @@ export default function OrderHallScreen(): ReactElement {
   const today = chinaClock(offers.savedAt ?? 0).date;
   const renderOffer = useCallback(({ item }: { item: Offer }) => <OfferCard offer={item} today={today} />, [today]);
   return (
-    <ScreenFrame
-      scroll={false}
-      title={words.hall.title}
-      action={
-        <Button
-          iconOnly
-          icon="refresh"
-          variant="plain"
-          label={words.common.refresh}
-          busy={pull.refreshing}
-          onPress={pull.onRefresh}
-        />
-      }
-    >
+    <ScreenFrame scroll={false} title={words.hall.title} action={<RefreshButton {...pull} />}>
       <Column fill {...touchHandlers}>
         <FlatList
           {...cardList}

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { CallActions } from '@/src/components/calls/CallActions';
 import { CallFace } from '@/src/components/calls/CallFace';
 import { isUnderWay } from '@/src/components/calls/callStatus';
-import { ScreenFrame, showToast } from '@/src/components/shared';
+import { ScreenFrame } from '@/src/components/shared';
+import { useShowToast } from '@/src/context/ToastContext';
 import { useCall } from '@/src/hooks/useCall';
 import { useContactedOrder } from '@/src/hooks/useConsultations';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
@@ -13,6 +14,7 @@ import { words } from '@/src/i18n/words';
 const wording = words.conversations.call;
 
 export default function CallScreen(): ReactElement {
+  const showToast = useShowToast();
   const { id } = useLocalSearchParams<{ id: string }>();
   const order = useContactedOrder(id);
   const call = useCall(id);

@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button, Notice, ScreenFrame, Sheet, showToast } from '@/src/components/shared';
+import { Button, Notice, ScreenFrame, Sheet } from '@/src/components/shared';
+import { useShowToast } from '@/src/context/ToastContext';
 import { AppText } from '@/src/design-system';
 import type { Edits } from '@/src/hooks/useEdits';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
@@ -30,6 +31,7 @@ interface EditingFrameProps {
 
 /** A screen with Save in its bar. A failed save keeps her changes, and leaving them unsaved asks first. */
 export function EditingFrame(props: EditingFrameProps): ReactElement {
+  const showToast = useShowToast();
   const { title, isLoaded, edits, warning, check, save, setup, children } = props;
   const [question, setQuestion] = useState<{ leave: () => void }>();
   // Setup moves on before the screen has rendered again, while the saved changes still count as unsaved.

@@ -2,8 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button, Notice, Sheet, showToast } from '@/src/components/shared';
+import { Button, Notice, Sheet } from '@/src/components/shared';
 import { useNurseId } from '@/src/context/NurseContext';
+import { useShowToast } from '@/src/context/ToastContext';
 import { AppText } from '@/src/design-system';
 import { describeFailure } from '@/src/i18n/failures';
 import { words } from '@/src/i18n/words';
@@ -11,9 +12,10 @@ import { signOutOfPhone } from '@/src/services/account';
 import { countUnsent } from '@/src/services/outbox/phoneOutbox';
 
 const wording = words.account.signOut;
-const onError = (error: unknown): void => showToast(describeFailure(error), { tone: 'danger' });
 
 export function SignOutButton(): ReactElement {
+  const showToast = useShowToast();
+  const onError = (error: unknown): void => showToast(describeFailure(error), { tone: 'danger' });
   const nurseId = useNurseId();
   const { data: unsent, mutate: ask, reset: stay } = useMutation({ mutationFn: () => countUnsent(nurseId), onError });
   const leaving = useMutation({ mutationFn: signOutOfPhone, onError });

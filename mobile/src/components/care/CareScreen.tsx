@@ -4,7 +4,6 @@ import { Keyboard, View, type ScrollView } from 'react-native';
 
 import { Notice } from '@/src/components/shared';
 import { UploadSummary } from '@/src/components/uploads/UploadSummary';
-import { Afterwards } from '@/src/components/visit/Afterwards';
 import { LocationNotice } from '@/src/components/visit/LocationNotice';
 import { NextStepButton } from '@/src/components/visit/NextStepButton';
 import { PatientCard, PatientNotes } from '@/src/components/visit/PatientCard';
@@ -17,6 +16,8 @@ import { useVisitPhotos } from '@/src/hooks/useVisitPhotos';
 import { describeFailure } from '@/src/i18n/failures';
 import { words } from '@/src/i18n/words';
 import type { VisitView } from '@/src/services/outbox/visitView';
+import { announceSaved } from '@/src/services/savedStep';
+import { drawLater } from '@/src/utils/drawLater';
 import { buzz } from '@/src/utils/haptics';
 
 import { ChecklistCard } from './ChecklistCard';
@@ -51,6 +52,11 @@ export function CareScreen({ visit }: { visit: VisitView }): ReactElement {
     if (content.current) rows.get(key)?.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y }));
   }
 
+  function openSigning(): void {
+    announceSaved('checklist');
+    drawLater(() => router.navigate(`/visit/${order.id}/sign`));
+  }
+
   function getSignature(): void {
     Keyboard.dismiss();
     setRecordFailure(null);
@@ -59,7 +65,7 @@ export function CareScreen({ visit }: { visit: VisitView }): ReactElement {
       buzz('error');
       jumpTo(needed[0].key);
     } else {
-      checklist.record().then(() => router.navigate(`/visit/${order.id}/sign`), setRecordFailure);
+      checklist.record().then(openSigning, setRecordFailure);
     }
   }
 
@@ -96,13 +102,11 @@ export function CareScreen({ visit }: { visit: VisitView }): ReactElement {
               onRow={(key, row) => void rows.set(key, row)}
             />
           )}
-          <Afterwards>
-            <PhotosCard photos={visit.photos} actions={photoActions} />
-            <LocationNotice isUnderWay={visit.underWay} />
-            <PatientCard hidesNotes order={order} />
-            <UploadSummary orderId={order.id} />
-            <VisitTimeline acceptedAt={order.acceptedAt} items={visit.timeline} />
-          </Afterwards>
+          <PhotosCard photos={visit.photos} actions={photoActions} />
+          <LocationNotice isUnderWay={visit.underWay} />
+          <PatientCard hidesNotes order={order} />
+          <UploadSummary orderId={order.id} />
+          <VisitTimeline acceptedAt={order.acceptedAt} items={visit.timeline} />
         </Column>
       </View>
     </VisitFrame>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Svg, { Path, Rect } from 'react-native-svg';
@@ -8,6 +8,7 @@ import { care } from '@/src/i18n/wording/care';
 import { testIds } from '@/src/testing/testIds';
 
 import { judgeInk, keptOnPad, pathOf, type InkVerdict, type PadPoint, type PadSize, type Strokes } from './strokes';
+import { useInkPicture } from './useInkPicture';
 
 /** On a short screen, the rest is for what they sign for. */
 const SHARE_OF_SCREEN = 0.24;
@@ -29,20 +30,14 @@ interface SignaturePadProps {
 
 export function SignaturePad({ ref, signerName, problem, onStroke }: SignaturePadProps): ReactElement {
   const height = Math.min(sizes.map, Math.round(useWindowDimensions().height * SHARE_OF_SCREEN));
-  // The drawing and gesture libraries are slow to start, so the screen shows first.
-  const hasPaper = useDeferredValue(true, false);
   const drawing = useRef<Svg>(null);
   const [strokes, setStrokes] = useState<Strokes>([]);
   const [size, setSize] = useState<PadSize>({ width: sizes.phoneColumn, height: sizes.map });
+  const toPicture = useInkPicture(drawing, strokes);
 
   useImperativeHandle(ref, () => ({
     judge: () => judgeInk(strokes, size),
-    toPicture: () =>
-      new Promise((resolve, reject) =>
-        drawing.current?.toDataURL((png) =>
-          png ? resolve(`data:image/png;base64,${png}`) : reject(new Error('The pad gave no picture.')),
-        ),
-      ),
+    toPicture,
     clear: () => setStrokes([]),
   }));
 
@@ -64,33 +59,29 @@ export function SignaturePad({ ref, signerName, problem, onStroke }: SignaturePa
 
   return (
     <GestureHandlerRootView style={[styles.frame, problem !== null && styles.refused]}>
-      {hasPaper ? (
-        <GestureDetector gesture={pen}>
-          <View
-            accessible
-            role="img"
-            aria-label={care.pad}
-            testID={testIds.signaturePad}
-            collapsable={false}
-            style={{ height }}
-            onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
-          >
-            <Svg ref={drawing} width="100%" height="100%">
-              <Rect width="100%" height="100%" fill={colors.card} />
-              <Path
-                d={pathOf(strokes)}
-                fill="none"
-                stroke={colors.ink}
-                strokeWidth={sizes.edge}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-              />
-            </Svg>
-          </View>
-        </GestureDetector>
-      ) : (
-        <View style={{ height }} />
-      )}
+      <GestureDetector gesture={pen}>
+        <View
+          accessible
+          role="img"
+          aria-label={care.pad}
+          testID={testIds.signaturePad}
+          collapsable={false}
+          style={{ height }}
+          onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
+        >
+          <Svg ref={drawing} width="100%" height="100%">
+            <Rect width="100%" height="100%" fill={colors.card} />
+            <Path
+              d={pathOf(strokes)}
+              fill="none"
+              stroke={colors.ink}
+              strokeWidth={sizes.edge}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          </Svg>
+        </View>
+      </GestureDetector>
       <View style={[styles.invitation, { height }]}>
         {problem ? (
           <AppText role="alert" variant="strong" color="danger" align="center">

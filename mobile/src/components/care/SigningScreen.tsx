@@ -3,7 +3,6 @@ import { useCallback, useRef, useState, type ReactElement } from 'react';
 
 import { Chip } from '@/src/components/form';
 import { Button, Notice } from '@/src/components/shared';
-import { Afterwards } from '@/src/components/visit/Afterwards';
 import { NextStepButton } from '@/src/components/visit/NextStepButton';
 import { VisitFrame } from '@/src/components/visit/VisitFrame';
 import { useNurseId } from '@/src/context/NurseContext';
@@ -13,6 +12,7 @@ import { useRecorder } from '@/src/hooks/useRecorder';
 import { care } from '@/src/i18n/wording/care';
 import { completeVisit } from '@/src/services/care';
 import type { VisitView } from '@/src/services/outbox/visitView';
+import { announceSaved } from '@/src/services/savedStep';
 import { buzz } from '@/src/utils/haptics';
 
 import { CareSummary } from './CareSummary';
@@ -61,7 +61,7 @@ export function SigningScreen({ visit }: { visit: VisitView }): ReactElement {
     }
     attempt(async () => {
       await completeVisit(nurseId, order.id, await toPicture(), signer);
-      buzz('success');
+      announceSaved('complete');
     });
   }
 
@@ -88,9 +88,7 @@ export function SigningScreen({ visit }: { visit: VisitView }): ReactElement {
 
   return (
     <VisitFrame visit={visit} footer={footer}>
-      <Afterwards>
-        <CareSummary visit={visit} />
-      </Afterwards>
+      <CareSummary visit={visit} />
       {isNaming && (
         <SignerSheet
           signer={choice}

@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EntryCard } from '@/src/components/shared';
+import { AppText } from '@/src/design-system';
+import { formatDayAndTime } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
 
 import { CONSULTATION_TONES } from './stateTones';
@@ -24,10 +26,11 @@ export function ConsultationCard({ consultation, unread }: ConsultationCardProps
           ? { tone: 'danger', label: chat.unread(unread) }
           : { tone: CONSULTATION_TONES[state], label: wording.state[state] }
       }
-      detail={itemName}
-      at={closedAt ?? requestedAt}
+      time={formatDayAndTime(closedAt ?? requestedAt)}
       cents={feeCents}
       onPress={() => router.push(`/consultation/${id}`)}
-    />
+    >
+      <AppText color="secondary">{itemName}</AppText>
+    </EntryCard>
   );
 }

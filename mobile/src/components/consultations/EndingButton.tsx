@@ -1,7 +1,8 @@
 import { formatYuan, type Consultation } from '@home-nursing/domain';
 import { useState, type ReactElement } from 'react';
 
-import { Button, showToast } from '@/src/components/shared';
+import { Button } from '@/src/components/shared';
+import { useShowToast } from '@/src/context/ToastContext';
 import type { Ending } from '@/src/hooks/useConsultationEnding';
 import { words } from '@/src/i18n/words';
 
@@ -15,6 +16,7 @@ interface EndingButtonProps {
 }
 
 export function EndingButton({ consultation: { id, feeCents }, ending }: EndingButtonProps): ReactElement {
+  const showToast = useShowToast();
   const [isAsking, setAsking] = useState(false);
   const isClosing = ending === 'close';
   return (

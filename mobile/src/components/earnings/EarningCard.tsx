@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { EntryCard, STATE_TONES } from '@/src/components/shared';
+import { formatDayAndTime } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
 
 export function EarningCard({ earning }: { earning: Earning }): ReactElement {
@@ -11,7 +12,7 @@ export function EarningCard({ earning }: { earning: Earning }): ReactElement {
     <EntryCard
       title={itemName}
       badge={{ tone: STATE_TONES[state], label: words.common.earningState[state] }}
-      at={createdAt}
+      time={formatDayAndTime(createdAt)}
       cents={amountCents}
       isVoid={state === 'reversed'}
       onPress={() => router.push(`/record/${orderId}`)}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { CheckRow } from '@/src/components/form';
-import { Card, showToast } from '@/src/components/shared';
+import { Card } from '@/src/components/shared';
+import { useShowToast } from '@/src/context/ToastContext';
 import { useNurse, useProfileChange } from '@/src/hooks/useNurse';
 import { describeFailure } from '@/src/i18n/failures';
 import { words } from '@/src/i18n/words';
@@ -10,6 +11,7 @@ const { hall } = words;
 
 /** Moves at once, and moves back with the reason if the server didn't take the change. */
 export function AcceptingSwitch(): ReactElement | null {
+  const showToast = useShowToast();
   const nurse = useNurse().data;
   const change = useProfileChange();
   if (!nurse) return null;

@@ -2,24 +2,24 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
+import { useNotifier } from '@/src/hooks/useNotifier';
 import { isPhoneHandedOver } from '@/src/services/handOver';
 import { keepHallLive } from '@/src/services/liveHall';
 import { onCancelledByOperator } from '@/src/services/outbox/myVisits';
-import { onNoticePosted, postNotice, type PhoneNotice } from '@/src/services/push/notifier';
+import { onNoticePosted, postNotice, type Notifier, type PhoneNotice } from '@/src/services/push/notifier';
 import { createLocalPush } from '@/src/services/push/pushService';
 import type { Unsubscribe } from '@/src/utils/observable';
 
 import { cancellationNotice, matchNotice } from './describeOffer';
-import { phoneNotifier } from './phoneNotifier';
 
-function showNotices(currentPath: () => string): Unsubscribe {
+function showNotices(notifier: Notifier, currentPath: () => string): Unsubscribe {
   function open(path: PhoneNotice['path']): void {
     if (path === currentPath()) return;
     if (path !== '/') return router.push(path);
     if (router.canDismiss()) router.dismissAll();
     router.navigate(path);
   }
-  const push = createLocalPush(phoneNotifier, open);
+  const push = createLocalPush(notifier, open);
   const unshown: PhoneNotice[] = [];
   function showUnshown(): void {
     if (!isPhoneHandedOver.get()) unshown.splice(0).forEach(push.showLocal);
@@ -44,7 +44,8 @@ function showNotices(currentPath: () => string): Unsubscribe {
 export function MatchWatch(): null {
   const pathname = usePathname();
   const currentPath = useEffectEvent(() => pathname);
-  useEffect(() => showNotices(() => currentPath()), []);
+  const notifier = useNotifier();
+  useEffect(() => showNotices(notifier, () => currentPath()), [notifier]);
   useEffect(() => keepHallLive(), []);
   return null;
 }

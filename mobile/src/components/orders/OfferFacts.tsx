@@ -2,13 +2,13 @@ import { formatYuan, type Brief, type Offer } from '@home-nursing/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/src/components/shared';
+import { Badge, Card, orderBadge } from '@/src/components/shared';
 import { AppText, colors, Column, gaps, Inline, sizes } from '@/src/design-system';
 import { formatDay, formatTimeSpan } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
 
-import { IconLine, StateMark } from './cardParts';
 import { describePlace, PLACE_ICONS } from './describeOffer';
+import { IconLine } from './IconLine';
 
 const { order: wording } = words.hall;
 
@@ -28,7 +28,7 @@ export function OfferFacts({ offer }: { offer: Offer & Partial<Brief> }): ReactE
   const { kind, requestedAt, durationMin, description, checklist = [] } = offer;
   return (
     <>
-      <Card edge tone="offer" icon="medkit" label={wording.service} aside={<StateMark state={offer.state} />}>
+      <Card edge tone="offer" icon="medkit" label={wording.service} aside={<Badge {...orderBadge(offer.state)} />}>
         <AppText variant="heading" role="heading">
           {offer.itemName}
         </AppText>

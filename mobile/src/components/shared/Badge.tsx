@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, gaps, radii, tones, type Tone } from '@/src/design-system';
+import { words } from '@/src/i18n/words';
 
 /** One colour for each state, on every screen. Its word is in `words.common`. */
 export const STATE_TONES: Record<OrderState | EarningState, Tone> = {
@@ -19,7 +20,16 @@ export const STATE_TONES: Record<OrderState | EarningState, Tone> = {
   reversed: 'danger',
 };
 
-export function Badge({ label, tone }: { label: string; tone: Tone }): ReactElement {
+interface BadgeProps {
+  label: string;
+  tone: Tone;
+}
+
+export function orderBadge(state: OrderState): BadgeProps {
+  return { label: words.common.orderState[state], tone: STATE_TONES[state] };
+}
+
+export function Badge({ label, tone }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
       <AppText variant="caption" tone={tone}>

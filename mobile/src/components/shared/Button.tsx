@@ -10,6 +10,8 @@ const LOOKS = {
   secondary: ['primaryTint', 'primary'],
   danger: ['danger', 'onPrimary'],
   plain: ['card', 'ink'],
+  /** Says that the last tap worked, and takes no other. */
+  done: ['money', 'onPrimary'],
 } as const;
 
 interface ButtonProps {
@@ -35,7 +37,7 @@ export function Button(props: ButtonProps): ReactElement {
     <Tappable
       aria-label={label}
       testID={testID}
-      disabled={busy || disabled}
+      disabled={busy || disabled || variant === 'done'}
       onPress={onPress}
       style={[
         styles.button,

@@ -1,39 +1,41 @@
 import { formatYuan } from '@home-nursing/domain';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Inline } from '@/src/design-system';
-import { formatDayAndTime } from '@/src/i18n/dates';
+import { AppText, Inline, sizes } from '@/src/design-system';
 
 import { Badge } from './Badge';
 import { Card } from './Card';
 
-interface EntryCardProps {
+interface EntryCardProps extends Pick<ComponentProps<typeof Card>, 'edge' | 'tone' | 'testID'> {
   title: string;
   badge: ComponentProps<typeof Badge>;
-  detail?: string;
-  at: string;
+  time: string;
   cents?: number;
   /** Strikes the amount out. */
   isVoid?: boolean;
   onPress: () => void;
+  /** The lines between the title and the time. */
+  children?: ReactNode;
 }
 
-/** A consultation, record or earning in its list. */
-export function EntryCard({ title, badge, detail, at, cents, isVoid, onPress }: EntryCardProps): ReactElement {
+/** An offer, visit, consultation, record or earning in its list. */
+export function EntryCard({ title, badge, time, cents, isVoid, children, ...card }: EntryCardProps): ReactElement {
   return (
-    <Card onPress={onPress}>
-      <Inline wrap gap="sm" align="flex-start" justify="space-between">
-        <AppText variant="heading">{title}</AppText>
+    <Card {...card}>
+      <Inline wrap gap="sm" align="flex-start">
+        <AppText variant="heading" style={styles.lead}>
+          {title}
+        </AppText>
         <Badge {...badge} />
       </Inline>
-      {detail ? <AppText color="secondary">{detail}</AppText> : null}
-      <Inline wrap gap="sm" justify="space-between">
-        <AppText variant="label" color="secondary">
-          {formatDayAndTime(at)}
+      {children}
+      <Inline wrap gap="sm">
+        <AppText variant="strong" style={styles.lead}>
+          {time}
         </AppText>
         {cents !== undefined && (
-          <AppText variant="strong" color={isVoid ? 'secondary' : 'money'} style={isVoid && styles.void}>
+          <AppText variant="heading" color={isVoid ? 'secondary' : 'money'} style={isVoid && styles.void}>
             {formatYuan(cents)}
           </AppText>
         )}
@@ -42,4 +44,7 @@ export function EntryCard({ title, badge, detail, at, cents, isVoid, onPress }: 
   );
 }
 
-const styles = StyleSheet.create({ void: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+  lead: { flexGrow: 1, flexBasis: sizes.textColumn },
+  void: { textDecorationLine: 'line-through' },
+});

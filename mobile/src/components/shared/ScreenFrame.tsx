@@ -7,7 +7,7 @@ import { AppText, colors, Column, gaps, Inline, sizes } from '@/src/design-syste
 import { words } from '@/src/i18n/words';
 
 import { Button } from './Button';
-import { ToastSlot } from './toasts';
+import { ToastSlot } from './ToastSlot';
 
 export function goBack(): void {
   if (router.canGoBack()) router.back();

@@ -13,4 +13,3 @@ export * from './rows';
 export * from './ScreenFrame';
 export * from './Sheet';
 export * from './Tappable';
-export * from './toasts';

@@ -2,6 +2,9 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { Button } from '@/src/components/shared';
 import { useHasSettled } from '@/src/hooks/useHasSettled';
+import { useObserved } from '@/src/hooks/useObserved';
+import { words } from '@/src/i18n/words';
+import { savedStep } from '@/src/services/savedStep';
 import { testIds } from '@/src/testing/testIds';
 
 const DOUBLE_TAP_MS = 500;
@@ -11,9 +14,12 @@ type NextStepButtonProps = Pick<ComponentProps<typeof Button>, 'label' | 'icon' 
   busyLabel?: string;
 };
 
-/** Each step's button appears under the thumb that took the last one, so it sits out the rest of a double tap. */
+/** Confirms a saved step under her thumb, then offers the next. It sits out the rest of a double tap. */
 export function NextStepButton({ label, busyLabel = label, ...button }: NextStepButtonProps): ReactElement {
   const isReady = useHasSettled(label, DOUBLE_TAP_MS);
+  const saved = useObserved(savedStep);
+  if (saved)
+    return <Button large variant="done" icon="check" label={words.visit.saved[saved]} onPress={button.onPress} />;
   const shown = button.busy && isReady ? busyLabel : label;
   return <Button {...button} large testID={testIds.nextStep} label={shown} disabled={!isReady} />;
 }

@@ -4,7 +4,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, showToast, Tappable } from '@/src/components/shared';
+import { Card, Tappable } from '@/src/components/shared';
+import { useShowToast, type ShowToast } from '@/src/context/ToastContext';
 import { AppText, colors, Column, gaps, Icon, Inline, radii, sizes, type IconName } from '@/src/design-system';
 import { useUnreadCount } from '@/src/hooks/useUnreadChats';
 import { formatDay, formatTimeSpan } from '@/src/i18n/dates';
@@ -12,7 +13,7 @@ import { words } from '@/src/i18n/words';
 
 const { patient } = words.visit;
 
-async function copyAddress(address: string): Promise<void> {
+async function copyAddress(address: string, showToast: ShowToast): Promise<void> {
   if (await setStringAsync(address).catch(() => false)) showToast(patient.copied);
   else showToast(words.common.failure.unknown, { tone: 'danger' });
 }
@@ -57,6 +58,7 @@ export function PatientNotes({ notes }: { notes: string }): ReactElement {
 }
 
 export function PatientCard({ order, hidesNotes }: { order: Order; hidesNotes?: boolean }): ReactElement {
+  const showToast = useShowToast();
   const { id, address, requestedAt, notes } = order;
   const unread = useUnreadCount(id);
   return (
@@ -76,7 +78,7 @@ export function PatientCard({ order, hidesNotes }: { order: Order; hidesNotes?: 
           isUrgent={unread > 0}
           onPress={() => router.push(`/chat/${id}`)}
         />
-        <Shortcut icon="copy" label={patient.copy} onPress={() => void copyAddress(address)} />
+        <Shortcut icon="copy" label={patient.copy} onPress={() => void copyAddress(address, showToast)} />
       </Inline>
       {notes && !hidesNotes ? <PatientNotes notes={notes} /> : null}
     </Card>

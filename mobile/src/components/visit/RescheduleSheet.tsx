@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { CheckRow, DateInput } from '@/src/components/form';
-import { Button, Notice, Sheet, showToast } from '@/src/components/shared';
+import { Button, Notice, Sheet } from '@/src/components/shared';
 import { useNurseId } from '@/src/context/NurseContext';
+import { useShowToast } from '@/src/context/ToastContext';
 import { useRecorder } from '@/src/hooks/useRecorder';
 import { describeFailure } from '@/src/i18n/failures';
 import { words } from '@/src/i18n/words';
@@ -24,6 +25,7 @@ function describe(error: unknown): string {
 }
 
 export function RescheduleSheet({ visit, onClose }: { visit: VisitView; onClose: () => void }): ReactElement {
+  const showToast = useShowToast();
   const { order, progress } = visit;
   const nurseId = useNurseId();
   const { isBusy, problem, attempt } = useRecorder(order.id);

@@ -9,7 +9,6 @@ import { useNextStep, type TapState } from '@/src/hooks/useNextStep';
 import { words } from '@/src/i18n/words';
 import type { VisitView } from '@/src/services/outbox/visitView';
 
-import { Afterwards } from './Afterwards';
 import { LocationNotice } from './LocationNotice';
 import { NextStepButton } from './NextStepButton';
 import { ObstacleSheet } from './ObstacleSheet';
@@ -55,11 +54,9 @@ export function StepsToService({ visit, state }: { visit: VisitView; state: TapS
       <StageCard state={state}>
         <AppText color="secondary">{wording.hint[state]}</AppText>
       </StageCard>
-      <Afterwards>
-        <LocationNotice isUnderWay={visit.underWay} />
-        {state === 'en_route' && <RouteCard visit={visit} />}
-        <PatientCard order={order} />
-      </Afterwards>
+      <LocationNotice isUnderWay={visit.underWay} />
+      {state === 'en_route' && <RouteCard visit={visit} />}
+      <PatientCard order={order} />
       {state === 'accepted' && (
         <TextBox
           label={wording.contactNote}
@@ -68,25 +65,23 @@ export function StepsToService({ visit, state }: { visit: VisitView; state: TapS
           maxLength={LIMITS.noteLength}
         />
       )}
-      <Afterwards>
-        {!cancelledByOperator && (
-          <Inline wrap gap="sm">
-            {canReschedule(state) && (
-              <Button
-                fill
-                variant="plain"
-                icon="calendar"
-                label={wording.reschedule.open}
-                onPress={() => setSheet('reschedule')}
-              />
-            )}
-            <Button fill variant="plain" icon="ban" label={wording.cancel.open} onPress={() => setSheet('cancel')} />
-          </Inline>
-        )}
-        {(state === 'contacted' || state === 'arrived') && <RouteCard visit={visit} />}
-        <UploadSummary orderId={order.id} />
-        <VisitTimeline acceptedAt={order.acceptedAt} items={visit.timeline} />
-      </Afterwards>
+      {!cancelledByOperator && (
+        <Inline wrap gap="sm">
+          {canReschedule(state) && (
+            <Button
+              fill
+              variant="plain"
+              icon="calendar"
+              label={wording.reschedule.open}
+              onPress={() => setSheet('reschedule')}
+            />
+          )}
+          <Button fill variant="plain" icon="ban" label={wording.cancel.open} onPress={() => setSheet('cancel')} />
+        </Inline>
+      )}
+      {(state === 'contacted' || state === 'arrived') && <RouteCard visit={visit} />}
+      <UploadSummary orderId={order.id} />
+      <VisitTimeline acceptedAt={order.acceptedAt} items={visit.timeline} />
       {sheet === 'reschedule' && <RescheduleSheet visit={visit} onClose={closeSheet} />}
       {sheet === 'cancel' && <WayOutSheet way="cancel" orderId={order.id} onClose={closeSheet} />}
       <ObstacleSheet order={order} step={step} />

@@ -10,7 +10,6 @@ import { formatTime } from '@/src/i18n/dates';
 import { words } from '@/src/i18n/words';
 import type { VisitView } from '@/src/services/outbox/visitView';
 
-import { Afterwards } from './Afterwards';
 import { NextStepButton } from './NextStepButton';
 import { VisitFrame } from './VisitFrame';
 import { VisitTimeline } from './VisitTimeline';
@@ -72,25 +71,23 @@ export function VisitOutcome({ visit }: { visit: VisitView }): ReactElement {
         </Column>
         <CompletionFacts visit={visit} />
       </Card>
-      <Afterwards>
-        {(isCompleted || earning) && (
-          <Card icon="money" tone="success" label={outcome.earning}>
-            <Inline wrap justify="space-between">
-              <AppText variant="display" color="money">
-                {formatYuan(earning?.amountCents ?? order.feeCents)}
-              </AppText>
-              {earning && <Badge label={words.common.earningState[earning.state]} tone={STATE_TONES[earning.state]} />}
-            </Inline>
-            {!earning && <AppText color="secondary">{outcome.earningWaits}</AppText>}
-          </Card>
-        )}
-        <UploadSummary orderId={order.id} />
-        {Object.keys(progress.answers).length > 0 && <CareSummary visit={visit} />}
-        <VisitTimeline acceptedAt={order.acceptedAt} items={visit.timeline} />
-        {finished && visit.waiting.length === 0 && (
-          <Button variant="secondary" label={outcome.record} onPress={() => router.push(`/record/${order.id}`)} />
-        )}
-      </Afterwards>
+      {(isCompleted || earning) && (
+        <Card icon="money" tone="success" label={outcome.earning}>
+          <Inline wrap justify="space-between">
+            <AppText variant="display" color="money">
+              {formatYuan(earning?.amountCents ?? order.feeCents)}
+            </AppText>
+            {earning && <Badge label={words.common.earningState[earning.state]} tone={STATE_TONES[earning.state]} />}
+          </Inline>
+          {!earning && <AppText color="secondary">{outcome.earningWaits}</AppText>}
+        </Card>
+      )}
+      <UploadSummary orderId={order.id} />
+      {Object.keys(progress.answers).length > 0 && <CareSummary visit={visit} />}
+      <VisitTimeline acceptedAt={order.acceptedAt} items={visit.timeline} />
+      {finished && visit.waiting.length === 0 && (
+        <Button variant="secondary" label={outcome.record} onPress={() => router.push(`/record/${order.id}`)} />
+      )}
     </VisitFrame>
   );
 }

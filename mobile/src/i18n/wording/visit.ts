@@ -110,6 +110,14 @@ export const visit = inBothLanguages(
       you: 'You and your route',
       address: 'Address, 300 m around',
     },
+    saved: {
+      contact: 'Contact saved',
+      depart: 'Departure saved',
+      arrive: 'Arrival saved',
+      start: 'Start saved',
+      checklist: 'Answers saved',
+      complete: 'Completion saved',
+    },
     timeline: {
       title: 'Timeline',
       accepted: 'Order accepted',
@@ -243,6 +251,14 @@ export const visit = inBothLanguages(
       noPosition: '暂无位置',
       you: '您的位置和路线',
       address: '地址及周围 300 米',
+    },
+    saved: {
+      contact: '联系已记录',
+      depart: '出发已记录',
+      arrive: '到达已记录',
+      start: '开始已记录',
+      checklist: '清单已记录',
+      complete: '完成已记录',
     },
     timeline: {
       title: '时间线',

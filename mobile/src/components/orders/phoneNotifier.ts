@@ -1,1 +1,0 @@
-export { systemNotifier as phoneNotifier } from '@/src/services/push/systemNotifier';

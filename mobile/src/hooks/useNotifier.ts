@@ -1,0 +1,6 @@
+import type { Notifier } from '@/src/services/push/notifier';
+import { systemNotifier } from '@/src/services/push/systemNotifier';
+
+export function useNotifier(): Notifier {
+  return systemNotifier;
+}
