@@ -24,7 +24,7 @@ const config: ExpoConfig = {
   name: 'Home Nursing',
   slug: 'home-nursing',
   scheme: 'homenursing',
-  version: '0.1.0',
+  version: '0.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: `${IMAGES}/icon.png`,
