@@ -4,6 +4,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { secrets } from '@/src/services/secrets';
 
 import type { SqlConnection } from './database';
+import { withReusedStatements } from './reusedStatements';
 
 const SECRET_NAME = 'store-key';
 
@@ -25,5 +26,5 @@ export async function connectSqlite(): Promise<SqlConnection> {
   const connection = await openDatabaseAsync(fileName);
   // A raw key spares SQLCipher its slow derivation from a passphrase at every start.
   await connection.execAsync(`PRAGMA key = "x'${key}'"; PRAGMA journal_mode = WAL;`);
-  return connection;
+  return withReusedStatements(connection);
 }

@@ -3,6 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { newId } from '@/src/utils/ids';
 
 import type { SqlConnection } from './database';
+import { withReusedStatements } from './reusedStatements';
 import { StoreFailure } from './storeFailure';
 
 const SQLITE_FOLDER = 'expo-sqlite';
@@ -52,5 +53,5 @@ export async function connectSqlite(): Promise<SqlConnection> {
   const connection = await openDatabaseAsync('store.db');
   // The browser's file system has no shared memory, so its write-ahead log needs the exclusive lock.
   await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL;');
-  return connection;
+  return withReusedStatements(connection);
 }
