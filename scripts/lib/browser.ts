@@ -38,7 +38,8 @@ export async function installChromium(): Promise<void> {
     await (await chromium.launch(chromiumOptions())).close();
   } catch {
     // The download is out of reach, or the system lacks the libraries that it needs.
-    await installDebianPackages('chromium');
+    // Without a Chinese font, the layout checks would measure narrow empty boxes.
+    await installDebianPackages('chromium', 'fonts-wqy-microhei');
   }
 }
 

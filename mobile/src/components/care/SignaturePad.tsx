@@ -12,6 +12,7 @@ import { useInkPicture } from './useInkPicture';
 
 /** On a short screen, the rest is for what they sign for. */
 const SHARE_OF_SCREEN = 0.24;
+const NAME_MAX_SCALE = 1.4;
 
 export interface SignaturePadHandle {
   judge: () => InkVerdict;
@@ -95,7 +96,7 @@ export function SignaturePad({ ref, signerName, problem, onStroke }: SignaturePa
           )
         )}
       </View>
-      <AppText variant="caption" color="secondary" align="center" style={styles.nameLine}>
+      <AppText variant="caption" color="secondary" align="center" maxScale={NAME_MAX_SCALE} style={styles.nameLine}>
         {signerName}
       </AppText>
     </GestureHandlerRootView>

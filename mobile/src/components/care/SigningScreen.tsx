@@ -70,7 +70,7 @@ export function SigningScreen({ visit }: { visit: VisitView }): ReactElement {
     <>
       {problem && <Notice tone="danger" text={problem} />}
       <Inline gap="sm">
-        <Inline fill wrap gap="sm" role="radiogroup" aria-label={care.whoSigns}>
+        <Inline fill gap="sm" role="radiogroup" aria-label={care.whoSigns}>
           <Chip label={care.patient} selected={choice.isPatient} onPress={() => chooseSigner(true)} />
           <Chip label={care.relative} selected={!choice.isPatient} onPress={() => chooseSigner(false)} />
         </Inline>

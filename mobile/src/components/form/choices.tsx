@@ -50,7 +50,7 @@ interface ChipProps {
   role?: 'radio' | 'checkbox';
 }
 
-/** One of a few options. Put them in an `Inline wrap`. */
+/** One of a few options. In a row that doesn't wrap, its label does. */
 export function Chip({ label, selected, onPress, role = 'radio' }: ChipProps): ReactElement {
   return (
     <Tappable
@@ -70,6 +70,7 @@ export function Chip({ label, selected, onPress, role = 'radio' }: ChipProps): R
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: gaps.md, paddingVertical: gaps.xs },
   chip: {
+    flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: gaps.md,
     borderRadius: radii.md,
