@@ -1,3 +1,3 @@
-export * from './choices';
-export * from './DateInput';
-export * from './TextBox';
+export { CheckRow, Chip } from './choices';
+export { DateInput } from './DateInput';
+export { TextBox } from './TextBox';
