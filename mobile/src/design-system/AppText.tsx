@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
+import { sharedStyle } from './sharedStyle';
 import { colors, textStyles, tones, type ColorRole, type TextRole, type Tone } from './theme';
 
 interface AppTextProps extends TextProps {
@@ -25,11 +26,12 @@ export function AppText({
   ...text
 }: AppTextProps): ReactElement {
   const look: TextStyle = {
+    ...textStyles[variant],
     color: tone ? tones[tone].ink : colors[color],
     textAlign: align,
     maxWidth: '100%',
     ...(fill ? { flex: 1 } : { flexShrink: 1, minWidth: 0 }),
   };
   const cap = maxScale ? { maxFontSizeMultiplier: maxScale, dataSet: { maxFontScale: maxScale } } : null;
-  return <Text {...text} {...cap} style={[textStyles[variant], look, style]} />;
+  return <Text {...text} {...cap} style={[sharedStyle(look), style]} />;
 }

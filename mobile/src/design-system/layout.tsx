@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
+import { sharedStyle } from './sharedStyle';
 import { gaps, type Gap } from './theme';
 
 interface LayoutProps extends ViewProps {
@@ -21,11 +22,11 @@ export function Column({ gap = 'md', padding, align, justify, fill, style, ...vi
     justifyContent: justify,
     flex: fill ? 1 : undefined,
   };
-  return <View {...view} style={[layout, style]} />;
+  return <View {...view} style={[sharedStyle(layout), style]} />;
 }
 
 /** Children side by side. With `wrap`, they move to the next line on a narrow screen or with large text. */
 export function Inline({ wrap, align = 'center', style, ...rest }: LayoutProps & { wrap?: boolean }): ReactElement {
   const direction: ViewStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' };
-  return <Column {...rest} align={align} style={[direction, style]} />;
+  return <Column {...rest} align={align} style={[sharedStyle(direction), style]} />;
 }
