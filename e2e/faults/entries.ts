@@ -1,6 +1,7 @@
-import type { Position } from '@home-nursing/domain';
+import type { Order, Position } from '@home-nursing/domain';
 import sharp from 'sharp';
 
+import type { Outbox } from '@/src/services/outbox/outbox';
 import type { StepContent, VisitEntry } from '@/src/services/outbox/recorder';
 
 import { ANSWERS, DOOR, SIGNATURE_SVG } from '../support/samples';
@@ -30,6 +31,12 @@ export async function photoEntry(grey: number): Promise<VisitEntry> {
   return { type: 'photo', uri: dataUri('jpeg', await image.jpeg().toBuffer()) };
 }
 
-export async function signatureEntry(svg = SIGNATURE_SVG): Promise<VisitEntry> {
-  return { type: 'signature', uri: dataUri('png', await sharp(Buffer.from(svg)).png().toBuffer()) };
+/** Signs, as the pad does before Complete is tapped. */
+export async function completionEntry(
+  outbox: Outbox,
+  { id, nurseId }: Order,
+  svg = SIGNATURE_SVG,
+): Promise<VisitEntry> {
+  const png = dataUri('png', await sharp(Buffer.from(svg)).png().toBuffer());
+  return { type: 'completion', signatureId: await outbox.keepSignature(nurseId!, id, png), signer: null, fix: DOOR };
 }

@@ -99,7 +99,8 @@ async function work(
       const before = footprint(look());
       // After a kill she does it again only if the screen doesn't show it.
       while (footprint(look()) === before) {
-        const verdict = await inApp(() => phone.outbox.record(nurse.id, orderId, entryFor(look())));
+        const { outbox } = phone;
+        const verdict = await inApp(async () => outbox.record(nurse.id, orderId, await entryFor(look(), outbox)));
         if (verdict?.ok === false) return void report.problems.push(`Order ${orderId}: ${verdict.refusal.message}`);
         if (verdict) break;
       }

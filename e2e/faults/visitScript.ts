@@ -1,17 +1,18 @@
 import type { RoutePoint } from '@home-nursing/domain';
 
+import type { Outbox } from '@/src/services/outbox/outbox';
 import type { VisitEntry } from '@/src/services/outbox/recorder';
 import type { VisitView } from '@/src/services/outbox/visitView';
 
 import { HOME } from '../support/samples';
 import { below, type Chance } from './chance';
-import { checklistEntry, photoEntry, signatureEntry, stepEntry, UP_TO_START } from './entries';
+import { checklistEntry, completionEntry, photoEntry, stepEntry, UP_TO_START } from './entries';
 
 export const GREY_STEP = 20;
 
 /** What a nurse will do on one visit, and what the server's record must then hold. */
 export interface VisitScript {
-  acts: ((visit: VisitView) => VisitEntry)[];
+  acts: ((visit: VisitView, outbox: Outbox) => VisitEntry | Promise<VisitEntry>)[];
   /** Steps and images in order, as `audit` describes them. */
   timeline: string[];
   incidents: string[];
@@ -52,8 +53,7 @@ export async function writeScript(chance: Chance): Promise<VisitScript> {
   }
   move();
   act(checklistEntry('Final'), 'checklist Final');
-  act(await signatureEntry(), 'signature');
-  script.acts.push(({ signature }) => stepEntry({ step: 'complete', payload: { signatureId: signature?.id } }));
-  script.timeline.push('complete');
+  script.acts.push(({ order }, outbox) => completionEntry(outbox, order));
+  script.timeline.push('signature', 'complete');
   return script;
 }

@@ -1,4 +1,4 @@
-import type { ApiError, Signer, VisitProgress } from '@home-nursing/domain';
+import type { ApiError, VisitProgress } from '@home-nursing/domain';
 
 import { preciseFix } from './location/position';
 import { recordOnVisit } from './outbox/phoneOutbox';
@@ -29,21 +29,6 @@ export async function recordCare(nurseId: string, orderId: string, entry: VisitE
   const verdict = await recordOnVisit(nurseId, orderId, entry);
   if (!verdict.ok) throw new CareRefusal(verdict.refusal);
   return verdict.progress;
-}
-
-/** `signer` is null when the patient signs. */
-export async function completeVisit(
-  nurseId: string,
-  orderId: string,
-  png: string,
-  signer: Signer | null,
-): Promise<void> {
-  const { signatureIds } = await recordCare(nurseId, orderId, { type: 'signature', uri: png });
-  await recordCare(
-    nurseId,
-    orderId,
-    stepHere({ step: 'complete', payload: { signatureId: signatureIds.at(-1), signer } }),
-  );
 }
 
 export async function addVisitPhoto(nurseId: string, orderId: string, picked: PickedPhoto): Promise<void> {

@@ -8,7 +8,7 @@ import { care } from '@/src/i18n/wording/care';
 import { testIds } from '@/src/testing/testIds';
 
 import { judgeInk, keptOnPad, pathOf, type InkVerdict, type PadPoint, type PadSize, type Strokes } from './strokes';
-import { useInkPicture } from './useInkPicture';
+import { useKeptInk, type KeepPicture } from './useKeptInk';
 
 /** On a short screen, the rest is for what they sign for. */
 const SHARE_OF_SCREEN = 0.24;
@@ -16,8 +16,8 @@ const NAME_MAX_SCALE = 1.4;
 
 export interface SignaturePadHandle {
   judge: () => InkVerdict;
-  /** A PNG as a `data:` URI. */
-  toPicture: () => Promise<string>;
+  /** Gives the id of its picture, once that is on the phone. */
+  keepInk: () => Promise<string>;
   clear: () => void;
 }
 
@@ -27,18 +27,19 @@ interface SignaturePadProps {
   /** Why what is on the pad won't do. It shows on the pad, and takes no room. */
   problem: string | null;
   onStroke: () => void;
+  keepPicture: KeepPicture;
 }
 
-export function SignaturePad({ ref, signerName, problem, onStroke }: SignaturePadProps): ReactElement {
+export function SignaturePad({ ref, signerName, problem, onStroke, keepPicture }: SignaturePadProps): ReactElement {
   const height = Math.min(sizes.map, Math.round(useWindowDimensions().height * SHARE_OF_SCREEN));
   const drawing = useRef<Svg>(null);
   const [strokes, setStrokes] = useState<Strokes>([]);
   const [size, setSize] = useState<PadSize>({ width: sizes.phoneColumn, height: sizes.map });
-  const toPicture = useInkPicture(drawing, strokes);
+  const keepInk = useKeptInk(drawing, strokes, keepPicture);
 
   useImperativeHandle(ref, () => ({
     judge: () => judgeInk(strokes, size),
-    toPicture,
+    keepInk,
     clear: () => setStrokes([]),
   }));
 

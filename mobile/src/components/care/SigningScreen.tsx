@@ -10,7 +10,8 @@ import { Inline } from '@/src/design-system';
 import { useDraft } from '@/src/hooks/useDraft';
 import { useRecorder } from '@/src/hooks/useRecorder';
 import { care } from '@/src/i18n/wording/care';
-import { completeVisit } from '@/src/services/care';
+import { preciseFix } from '@/src/services/location/position';
+import { keepSignature } from '@/src/services/outbox/phoneOutbox';
 import type { VisitView } from '@/src/services/outbox/visitView';
 import { announceSaved } from '@/src/services/savedStep';
 import { buzz } from '@/src/utils/haptics';
@@ -30,12 +31,13 @@ const INK_PROBLEMS = { blank: care.signatureRequired, too_small: care.signatureT
 export function SigningScreen({ visit }: { visit: VisitView }): ReactElement {
   const { order } = visit;
   const nurseId = useNurseId();
-  const { isBusy, problem, attempt } = useRecorder(order.id);
+  const { isBusy, problem, attempt, record } = useRecorder(order.id);
   const draft = useDraft<SignerChoice>(order.id, 'signer');
   const pad = useRef<SignaturePadHandle>(null);
   const [isNaming, setNaming] = useState(false);
   const [inkProblem, setInkProblem] = useState<string | null>(null);
   const forgetInkProblem = useCallback(() => setInkProblem(null), []);
+  const keepPicture = useCallback((png: string) => keepSignature(nurseId, order.id, png), [nurseId, order.id]);
 
   const choice = draft.value ?? THE_PATIENT;
   const signer = choice.isPatient ? null : { name: choice.name.trim(), relationship: choice.relationship.trim() };
@@ -52,7 +54,7 @@ export function SigningScreen({ visit }: { visit: VisitView }): ReactElement {
 
   function complete(): void {
     if (!pad.current) return;
-    const { judge, toPicture } = pad.current;
+    const { judge, keepInk } = pad.current;
     if (signer && !isNamed(signer)) return setNaming(true);
     const ink = judge();
     if (ink !== 'signed') {
@@ -60,7 +62,7 @@ export function SigningScreen({ visit }: { visit: VisitView }): ReactElement {
       return setInkProblem(INK_PROBLEMS[ink]);
     }
     attempt(async () => {
-      await completeVisit(nurseId, order.id, await toPicture(), signer);
+      await record({ type: 'completion', signatureId: await keepInk(), signer, fix: preciseFix() });
       announceSaved('complete');
     });
   }
@@ -81,6 +83,7 @@ export function SigningScreen({ visit }: { visit: VisitView }): ReactElement {
         signerName={signer ? care.signer(signer) : order.patientName}
         problem={inkProblem}
         onStroke={forgetInkProblem}
+        keepPicture={keepPicture}
       />
       <NextStepButton icon="check" label={care.complete} busy={isBusy || draft.isLoading} onPress={complete} />
     </>

@@ -10,7 +10,7 @@ const LOOKS = {
   secondary: ['primaryTint', 'primary'],
   danger: ['danger', 'onPrimary'],
   plain: ['card', 'ink'],
-  /** Says that the last tap worked, and takes no other. */
+  /** Says that the last tap worked. */
   done: ['money', 'onPrimary'],
 } as const;
 
@@ -37,7 +37,7 @@ export function Button(props: ButtonProps): ReactElement {
     <Tappable
       aria-label={label}
       testID={testID}
-      disabled={busy || disabled || variant === 'done'}
+      disabled={busy || disabled}
       onPress={onPress}
       style={[
         styles.button,

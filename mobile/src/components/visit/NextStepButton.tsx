@@ -8,6 +8,7 @@ import { savedStep } from '@/src/services/savedStep';
 import { testIds } from '@/src/testing/testIds';
 
 const DOUBLE_TAP_MS = 500;
+const ignoreTap = (): void => undefined;
 
 type NextStepButtonProps = Pick<ComponentProps<typeof Button>, 'label' | 'icon' | 'busy' | 'onPress'> & {
   /** Shown in place of the label while it is busy. */
@@ -18,8 +19,8 @@ type NextStepButtonProps = Pick<ComponentProps<typeof Button>, 'label' | 'icon' 
 export function NextStepButton({ label, busyLabel = label, ...button }: NextStepButtonProps): ReactElement {
   const isReady = useHasSettled(label, DOUBLE_TAP_MS);
   const saved = useObserved(savedStep);
-  if (saved)
-    return <Button large variant="done" icon="check" label={words.visit.saved[saved]} onPress={button.onPress} />;
+  // Not disabled, which would take a screen reader's focus off it after every step.
+  if (saved) return <Button large variant="done" icon="check" label={words.visit.saved[saved]} onPress={ignoreTap} />;
   const shown = button.busy && isReady ? busyLabel : label;
   return <Button {...button} large testID={testIds.nextStep} label={shown} disabled={!isReady} />;
 }

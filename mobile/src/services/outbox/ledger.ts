@@ -62,11 +62,14 @@ function statementsFor(nurseId: string, orderId: string, before?: StoredVisit, a
     'DELETE FROM outbox WHERE id = ?',
     item.id,
   ]);
-  for (const { item, position, synced, refusal } of missingFrom(before, after)) {
-    const sql =
-      'INSERT INTO outbox (id, nurse_id, order_id, position, item, synced, refusal) VALUES (?, ?, ?, ?, ?, ?, ?)';
+  const rows = missingFrom(before, after).map(({ item, position, synced, refusal }) => {
     const reason = refusal && JSON.stringify(refusal);
-    statements.push([sql, item.id, nurseId, orderId, position, JSON.stringify(item), Number(synced), reason]);
+    return [item.id, nurseId, orderId, position, JSON.stringify(item), Number(synced), reason];
+  });
+  if (rows.length > 0) {
+    // One statement for all of them needs no transaction, and so makes one trip to SQLite's thread.
+    const sql = 'INSERT INTO outbox (id, nurse_id, order_id, position, item, synced, refusal) VALUES ';
+    statements.push([sql + rows.map(() => '(?, ?, ?, ?, ?, ?, ?)').join(), ...rows.flat()]);
   }
   if (!after) {
     statements.push(['DELETE FROM visits WHERE nurse_id = ? AND order_id = ?', nurseId, orderId]);

@@ -2,7 +2,7 @@ import { RETENTION_MS } from '@/src/services/store/retention';
 import { countUnsentMessages, sweepExpired, sweepNurse } from '@/src/services/store/sweep';
 
 import { withCorrection, type Correction } from './corrections';
-import { unsentOf, type StoredVisit } from './items';
+import { imageName, unsentOf, type StoredVisit } from './items';
 import { openLedger, type Ledger } from './ledger';
 import type { Surroundings } from './parts';
 import { createRecorder, type RecordOnVisit } from './recorder';
@@ -19,6 +19,8 @@ export interface UnsentWork {
 
 export interface Outbox extends Refresher, Omit<Uploader, 'giveWayTo'>, Pick<Ledger, 'visits'> {
   record: RecordOnVisit;
+  /** Stores a PNG for a `completion` entry, and gives its id. One that is never used leaves with its visit. */
+  keepSignature: (nurseId: string, orderId: string, uri: string) => Promise<string>;
   correct: (nurseId: string, orderId: string, itemId: string, correction: Correction) => Promise<void>;
   countUnsent: (nurseId: string) => Promise<UnsentWork>;
   eraseNurse: (nurseId: string) => Promise<void>;
@@ -50,7 +52,12 @@ export async function openOutbox(world: Surroundings): Promise<Outbox> {
     visits: ledger.visits,
     record: (nurseId, orderId, entry) => {
       const saving = record(nurseId, orderId, entry);
-      return entry.type === 'step' || entry.type === 'signature' ? giveWayTo(saving) : saving;
+      return entry.type === 'step' || entry.type === 'completion' ? giveWayTo(saving) : saving;
+    },
+    keepSignature: async (nurseId, orderId, uri) => {
+      const id = world.makeId();
+      await images.keep({ nurseId, orderId }, imageName('signature', id), uri);
+      return id;
     },
     correct: (nurseId, orderId, itemId, correction) =>
       ledger.change(nurseId, orderId, (visit) => visit && withCorrection(visit, itemId, correction, world)),

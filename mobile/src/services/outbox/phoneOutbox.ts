@@ -33,6 +33,10 @@ export async function recordOnVisit(nurseId: string, orderId: string, entry: Vis
   return (await phoneOutbox()).record(nurseId, orderId, entry);
 }
 
+export async function keepSignature(nurseId: string, orderId: string, pngUri: string): Promise<string> {
+  return (await phoneOutbox()).keepSignature(nurseId, orderId, pngUri);
+}
+
 export async function correctUpload(nurseId: string, orderId: string, itemId: string, how: Correction): Promise<void> {
   await (await phoneOutbox()).correct(nurseId, orderId, itemId, how);
 }

@@ -55,8 +55,6 @@ export interface VisitView {
   /** In order, without removed photos. */
   timeline: TimelineItem[];
   photos: VisitImage[];
-  /** The latest one given since the checklist's answers last changed. */
-  signature: VisitImage | null;
   route: RoutePoint[];
   /** Null until the server has the completed visit. */
   earning: Earning | null;
@@ -131,7 +129,6 @@ export function viewOf(visit: StoredVisit, uploading: ReadonlySet<string> = new 
   const timeline = [...recordedTimeline(record), ...queuedTimeline(items, record, uploading)].filter(
     ({ id }) => !removed.has(id),
   );
-  const images = timeline.filter((item) => 'fileName' in item);
   const cancelledByOperator = record.order.cancelledBy === 'operator';
   const underWay = isUnderWay(progress) && !cancelledByOperator;
   return {
@@ -141,8 +138,7 @@ export function viewOf(visit: StoredVisit, uploading: ReadonlySet<string> = new 
     finished: isFinished(progress.state) || cancelledByOperator,
     underWay,
     timeline,
-    photos: images.filter(({ type }) => type === 'photo'),
-    signature: images.find(({ id }) => id === progress.signatureIds.at(-1)) ?? null,
+    photos: timeline.filter((item): item is VisitImage => item.type === 'photo'),
     route: routeOf(visit),
     earning: record.earning,
     waiting: waitingOf(visit, underWay, uploading),

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { describe, expect, test } from 'vitest';
 
-import { checklistEntry, photoEntry, signatureEntry, UP_TO_START } from '../../../../../e2e/faults/entries';
+import { checklistEntry, photoEntry, completionEntry, UP_TO_START } from '../../../../../e2e/faults/entries';
 
 import { ANSWERS, HOME, inHours, PATIENT } from '../../../../../e2e/support/samples';
 import { eventually, OFFLINE, ONLINE, stageScenes } from './scene';
@@ -72,14 +72,12 @@ describe('a refusal', () => {
 
   test('of the signature reopens the visit, to be signed again', async () => {
     const { visit } = await sceneAfter('checklist');
-    await visit.record(await signatureEntry(BLANK_SVG));
-    await visit.complete();
+    await visit.complete(BLANK_SVG);
     const refused = await visit.refused();
     expect(refused.refusal.code).toBe('blank_signature');
     await visit.correct(refused, { action: 'set_aside', note: 'Blank' });
-    expect(visit.view()).toMatchObject({ progress: { state: 'in_service' }, signature: null });
+    expect(visit.view()).toMatchObject({ progress: { state: 'in_service', signatureIds: [] } });
 
-    await visit.record(await signatureEntry());
     await visit.complete();
     await visit.synced();
     expect((await visit.serverRecord()).earning).toMatchObject({ state: 'pending' });
@@ -216,6 +214,17 @@ describe('patient details', () => {
     await phone.outbox.removeExpired();
     expect([visit.view(), await draftsOn(phone), filesOn(phone)]).toEqual([undefined, [visit.id], ['chat.jpg']]);
   });
+});
+
+test('a Complete that the rules refuse queues no signature, which still serves the next try', async () => {
+  const { nurse, phone, visit } = await sceneAfter('start');
+  const completion = await completionEntry(phone.outbox, visit.view().order);
+  const verdict = await phone.outbox.record(nurse.id, visit.id, completion);
+  expect([verdict.refusal.code, visit.view().waiting]).toEqual(['checklist_incomplete', []]);
+
+  await visit.record(checklistEntry(), completion);
+  await visit.synced();
+  expect(await visit.serverTimeline()).toEqual([...STARTED, 'checklist Healing well', 'signature', 'complete']);
 });
 
 test('a full disk is reported, shows nothing as saved, and harms nothing that was', async () => {

@@ -1,7 +1,7 @@
 import { afterAll, afterEach, beforeAll, expect, vi } from 'vitest';
 
 import { describeTimeline } from '../../../../../e2e/faults/audit';
-import { checklistEntry, signatureEntry, stepEntry } from '../../../../../e2e/faults/entries';
+import { checklistEntry, completionEntry } from '../../../../../e2e/faults/entries';
 import { startBackend } from '../../../../../e2e/faults/servers';
 import { TestPhone } from '../../../../../e2e/faults/testPhone';
 import { startWire } from '../../../../../e2e/faults/wire';
@@ -55,14 +55,14 @@ export function stageScenes() {
       async function record(...entries) {
         for (const entry of entries) expect(await phone.outbox.record(nurse.id, id, entry)).toMatchObject({ ok: true });
       }
-      const complete = () => record(stepEntry({ step: 'complete', payload: { signatureId: view().signature.id } }));
+      const complete = async (signatureSvg) => record(await completionEntry(phone.outbox, view().order, signatureSvg));
       return {
         id,
         view,
         record,
         complete,
         serverRecord,
-        finish: async () => record(checklistEntry(), await signatureEntry()).then(complete),
+        finish: () => record(checklistEntry()).then(complete),
         statuses: () => view().waiting.map(({ status }) => status),
         synced: () => eventually(() => expect(view().waiting).toEqual([])),
         refused: () =>
