@@ -11,6 +11,9 @@ import { asNurse, findSharedOrder, refuseIfEnded, type SharedOrder } from './par
 const STATE = sql<ConsultationState>`
   case when ended_at is not null then 'closed' when started_at is not null then 'active' else 'waiting' end`;
 
+/** Always true, but it lets the planner use the two partial indexes of her orders in place of reading everyone's. */
+const OPEN_OR_ENDED = sql<boolean>`(ended_at is null or ended_at is not null)`;
+
 /** An accepted order is a consultation from that moment. Its own row only adds when it started, and the summary. */
 function consultations(db: Db): SelectQueryBuilder<Tables, 'orders', Consultation> {
   const own = db.selectFrom('consultations').select(['id as ownId', 'startedAt', 'summary']).as('own');
@@ -40,7 +43,7 @@ export function listConsultations(
   { state, cursor }: { state?: ConsultationState; cursor?: string },
 ): Promise<Page<Consultation>> {
   const hers = consultations(db).where('nurseId', '=', nurseId).where('state', '<>', 'cancelled');
-  if (!state) return readPage(hers, { by: 'requestedAt', direction: 'desc', cursor });
+  if (!state) return readPage(hers.where(OPEN_OR_ENDED), { by: 'requestedAt', direction: 'desc', cursor });
   if (state !== 'closed') {
     const open = hers.where('endedAt', 'is', null).where(STATE, '=', state);
     return readPage(open, { by: 'requestedAt', direction: 'asc', cursor });
