@@ -12,6 +12,7 @@ export const LIMITS = {
   photosPerVisit: 9,
   photoEdgePx: 1600,
   uploadBytes: 20 * 1024 * 1024,
+  uploadsPerOrderPerHour: 200,
   routePointsPerBatch: 500,
   evidenceItems: 1000,
   amountCents: 10_000_000,

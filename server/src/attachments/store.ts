@@ -14,6 +14,7 @@ import { notFound, Refusal } from '../errors';
 import { readOwnOrder } from '../orders/queries';
 import { digestOf } from '../secrets';
 import { recordEntry } from '../visits/entries';
+import { spendUploadAllowance } from '../visits/uploadAllowance';
 import { cleanImage, cleanSignature } from './images';
 
 async function requireRoomInChat(trx: Db, orderId: string, state: OrderState): Promise<void> {
@@ -37,6 +38,8 @@ export async function storeAttachment(
 ): Promise<Attachment> {
   const { id, orderId, kind } = input;
   await readOwnOrder(context.db, nurseId, orderId);
+  // A chat has its own limits, so that a patient's pictures can't hold up the visit's.
+  if (kind !== 'chat_image') await spendUploadAllowance(context.db, orderId);
   const { bytes, contentType, width, height } = await (kind === 'signature' ? cleanSignature(file) : cleanImage(file));
   const sent = { ...input, file: digestOf(file) };
   return recordEntry(context, {

@@ -14,6 +14,7 @@ import type { Context } from '../context';
 import { DONE, doneSchema, type Api } from '../http/api';
 import { readOwnOrder, toOrder } from '../orders/queries';
 import { recordEntry, type Outcome } from './entries';
+import { spendUploadAllowance } from './uploadAllowance';
 
 /** Room for a photo sent as evidence. */
 const INCIDENT_BYTES = 8 * 1024 * 1024;
@@ -69,15 +70,20 @@ export function visitRoutes(api: Api, context: Context): void {
       bodyLimit: INCIDENT_BYTES,
       schema: { summary: 'Record an incident', params, body: incidentInputSchema, response: { 200: incidentSchema } },
     },
-    ({ nurseId, params: { id: orderId }, body: input }) =>
-      recordEntry(context, {
+    async ({ nurseId, params: { id: orderId }, body: input }) => {
+      if (input.items?.length) {
+        await readOwnOrder(context.db, nurseId, orderId);
+        await spendUploadAllowance(context.db, orderId);
+      }
+      return recordEntry(context, {
         nurseId,
         orderId,
         type: 'incident',
         input,
         event: { type: 'incident', kind: input.kind },
         body: ({ receipt }) => ({ ...input, ...receipt }),
-      }),
+      });
+    },
   );
 
   api.post(

@@ -98,3 +98,23 @@ test('chat images have a limit of their own', async () => {
   }
   expect((await upload('chat_image', jpeg)).code).toBe('too_many_photos');
 });
+
+test("past an order's hourly limit, images and evidence wait, while steps, emergencies and other orders go on", async () => {
+  const { nurse, id, upload } = await visitIn();
+  const report = (client, incident) => client.send('POST', `/orders/${id}/incidents`, { at: inHours(0), ...incident });
+  const evidence = (index) => ({ id: `evidence-${index}`, kind: 'refused_upload', items: [index] });
+  const other = await visitIn();
+  expect((await report(other.nurse, evidence(0))).status).toBe(404);
+  for (let sent = 0; sent < LIMITS.uploadsPerOrderPerHour; sent++) {
+    expect((await report(nurse, evidence(sent))).status).toBe(200);
+  }
+
+  expect((await report(nurse, evidence('late'))).status).toBe(429);
+  expect(await upload('photo', jpeg)).toMatchObject({
+    code: 'too_many_requests',
+    retryAfterSeconds: expect.any(Number),
+  });
+  expect((await report(nurse, { id: 'call', kind: 'emergency_call', note: '120' })).status).toBe(200);
+  expect((await nurse.step(id, 'checklist', { answers: {} })).status).toBe(200);
+  expect((await other.upload('photo', jpeg)).uploaded).toBe(true);
+});
