@@ -125,3 +125,14 @@ test('a new time that clashes keeps the old one, and a free one moves the visit'
   await expect(page.getByText('Asked to reschedule')).toBeVisible();
   await expect(button(page, 'Confirmed')).toBeVisible();
 });
+
+test('on a small phone, each step brings its advice into view, so she reads why Depart logs her route', async ({ backend, openApp }) => {
+  const nurse = await backend.readyNurse();
+  const { id } = await backend.orderAfter('accept', nurse);
+  const { page } = await openApp({ nurse, path: `/visit/${id}`, viewport: { width: 320, height: 568 } });
+  await button(page, 'Cancel visit').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Step 1 of 6')).not.toBeInViewport();
+
+  await button(page, 'Confirmed').click();
+  await expect(page.getByText('your route is logged from Depart')).toBeInViewport({ ratio: 1 });
+});

@@ -1,5 +1,6 @@
 import { canReschedule, LIMITS } from '@home-nursing/domain';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { TextBox } from '@/src/components/form';
 import { Button, Notice } from '@/src/components/shared';
@@ -35,6 +36,10 @@ export function StepsToService({ visit, state }: { visit: VisitView; state: TapS
   const [sheet, setSheet] = useState<'reschedule' | 'cancel' | null>(null);
   const closeSheet = (): void => setSheet(null);
 
+  // The button is pinned, so she could otherwise take the next step without seeing its advice.
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => void scroller.current?.scrollTo({ y: 0 }), [state]);
+
   const footer = (
     <>
       {step.problem && <Notice tone="danger" text={step.problem} />}
@@ -49,7 +54,7 @@ export function StepsToService({ visit, state }: { visit: VisitView; state: TapS
   );
 
   return (
-    <VisitFrame visit={visit} footer={footer}>
+    <VisitFrame visit={visit} scrollRef={scroller} footer={footer}>
       {cancelledByOperator && <Notice tone="danger" text={wording.outcome.careGiven} />}
       <StageCard state={state}>
         <AppText color="secondary">{wording.hint[state]}</AppText>
