@@ -116,6 +116,8 @@ export default defineConfig(
     ignores: [...TESTS, 'mobile/src/design-system/**'],
     rules: { 'no-restricted-syntax': ['error', ...RAW_COLOURS, ...RAW_SIZES] },
   },
+  // The compiler doesn't read the tests.
+  { files: TESTS, rules: { 'import/named': 'error' } },
   {
     // Playwright's fixtures have a callback named `use`, which is no React hook.
     ignores: ['mobile/**'],

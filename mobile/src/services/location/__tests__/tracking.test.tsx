@@ -3,8 +3,7 @@ import { startLocationUpdatesAsync } from 'expo-location';
 import { isTaskDefined } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
-import { completeVisit } from '@/src/services/care';
-import { recordOnVisit } from '@/src/services/outbox/phoneOutbox';
+import { keepSignature, recordOnVisit } from '@/src/services/outbox/phoneOutbox';
 import { refreshVisit } from '@/src/services/outbox/uploads';
 import { beginSession, endSession } from '@/src/services/session';
 import { backend, DOOR, gps, HOME, SIGNATURE_SVG } from '@/src/testing/support';
@@ -47,9 +46,10 @@ test('the route is logged from Depart until she cancels, without the position fr
 });
 
 const WAYS_OUT = {
-  'she completes': async ({ nurse, id }) => {
+  'she completes': async ({ nurse, id, record }) => {
     const png = await host.sharp(Buffer.from(SIGNATURE_SVG)).png().toBuffer();
-    await completeVisit(nurse.id, id, `data:image/png;base64,${png.toString('base64')}`, null);
+    const signatureId = await keepSignature(nurse.id, id, `data:image/png;base64,${png.toString('base64')}`);
+    await record({ type: 'completion', signatureId, signer: null, fix: null });
   },
   "she can't finish": ({ record }) => record({ type: 'incident', kind: 'cannot_finish', note: 'Unsafe' }),
   'the operator cancels': ({ id }) => backend.cancelOrder(id).then(() => refreshVisit(id)),
