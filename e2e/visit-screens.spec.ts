@@ -43,7 +43,8 @@ for (const [column, { locale, check, patientName }] of LANGUAGES.entries()) {
     await tap('Get signature', '请患者签名');
     await checkAt('Get signature', '请患者签名');
     await numbers.nth(2).fill('80');
-    for (const step of await page.getByRole('checkbox').all()) await step.click();
+    await page.getByRole('checkbox', { name: 'Identity checked' }).click();
+    await page.getByRole('checkbox', { name: 'Medical waste removed' }).click();
     await tap('Get signature', '请患者签名');
 
     await tap('Complete', '完成服务');
@@ -51,7 +52,8 @@ for (const [column, { locale, check, patientName }] of LANGUAGES.entries()) {
     await checkAndTap("Can't finish this visit", '无法完成本次服务');
     await checkAndClose();
     await named('radio', ['Someone else', '他人代签']).click();
-    for (const box of await page.getByRole('dialog').getByRole('textbox').all()) await box.fill(patientName);
+    await named('textbox', ["Signer's name", '签名人姓名']).fill(patientName);
+    await named('textbox', ['Relationship to the patient', '与患者的关系']).fill(patientName);
     await checkAndTap('Continue to sign', '去签名');
     await drawSignature(page);
     await tap('Complete', '完成服务');
