@@ -17,6 +17,7 @@ import { replaceSocket, type EmitterSocket } from './standIns/socket';
 import { voice } from './standIns/webrtc';
 
 export * from '../../../../e2e/support/samples';
+export { moveApp } from './standIns/appState';
 export { drawOnPad } from './standIns/drawing';
 export { keychain } from './standIns/secureStore';
 export { EmitterSocket } from './standIns/socket';

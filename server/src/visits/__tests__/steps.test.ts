@@ -30,6 +30,13 @@ test('a whole visit leaves its steps in order and one pending earning of the fee
   expect([flags, attachments.map(({ kind }) => kind)]).toEqual([[], ['signature']]);
 });
 
+test('Depart is stored though she is nine hours early and has another visit under way', async () => {
+  const { nurse } = await visitIn('en_route');
+  const { id } = await placeOrder({ requestedAt: inHours(9) });
+  await nurse.drive(id, 'en_route');
+  expect(await nurse.ok('GET', `/orders/${id}`)).toMatchObject({ state: 'en_route' });
+});
+
 test('reschedule needs a note and leaves the order accepted', async () => {
   const { step, record } = await visitIn('accepted');
   expect((await step('contact', { outcome: 'reschedule' })).code).toBe('invalid');

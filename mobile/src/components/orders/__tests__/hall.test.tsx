@@ -1,12 +1,22 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { backend, EmitterSocket, inHours, network, notifications, openApp, PATIENT } from '@/src/testing/support';
+import {
+  backend,
+  EmitterSocket,
+  inHours,
+  moveApp,
+  network,
+  notifications,
+  openApp,
+  PATIENT,
+} from '@/src/testing/support';
 import { announceNetwork } from '@/src/testing/support/standIns/netInfo';
 import { testIds } from '@/src/testing/testIds';
 
 const QUIET_HALL = 'New matches appear here by themselves.';
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const pause = (ms) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
 const titles = () => notifications.shown.map(({ content }) => content.title);
 const cardIds = () => screen.queryAllByTestId(/^order-/).map(({ props }) => props.testID.slice('order-'.length));
 const hallList = () => screen.getByTestId(testIds.hallList);
@@ -72,7 +82,7 @@ describe('notices', () => {
     await screen.findByTestId(testIds.signaturePad);
 
     await backend.placeOrder({ requestedAt: inHours(9) });
-    await act(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+    await pause(1000);
     expect(titles()).toEqual([]);
     await press('Back');
     await waitFor(() => expect(titles()).toEqual(['New order']));
@@ -105,10 +115,23 @@ describe('the hall', () => {
       fireEvent(hallList(), event, { nativeEvent: {} });
     await backend.cancelOrder(sooner.id);
     await socket.receive('order:unavailable', { id: sooner.id });
-    await act(() => new Promise((resolve) => setTimeout(resolve, 1200)));
+    await pause(1200);
     expect(cardIds()).toEqual([sooner.id, later.id]);
     fireEvent(hallList(), 'scrollEndDrag', { nativeEvent: {} });
     await waitFor(() => expect(cardIds()).toEqual([later.id]));
+  });
+
+  test('returning to the foreground fetches an order that the socket missed', async () => {
+    const later = await backend.placeOrder({ requestedAt: inHours(9) });
+    await openWithEmitter(await backend.readyNurse());
+    await screen.findByTestId(testIds.orderCard(later.id));
+    await moveApp('background');
+    // The catch-up that follows connecting would bring the order too.
+    await pause(1000);
+
+    const sooner = await backend.placeOrder();
+    await moveApp('active');
+    await waitFor(() => expect(cardIds()).toEqual([sooner.id, later.id]));
   });
 
   test('an empty one names each setting in the way, and leads to it', async () => {
