@@ -8,8 +8,19 @@ const harness = tsImport('./serverHarness.mts', import.meta.url);
 
 /** Gives each test file a real server, and what needs the real Node from outside Jest's sandbox, as the global `host`. */
 export default class PhoneEnvironment extends ReactNativeEnvironment {
+  timers = [];
+
   async setup() {
     await super.setup();
+    for (const name of ['setTimeout', 'setInterval']) {
+      const start = this.global[name];
+      this.global[name] = (...args) => {
+        const timer = start(...args);
+        this.timers.push(timer);
+        return timer;
+      };
+    }
+
     const { Backend, callerFor, startNetwork, startServerProcess } = await harness;
     this.server = await startServerProcess();
     this.network = await startNetwork(this.server.url);
@@ -19,6 +30,8 @@ export default class PhoneEnvironment extends ReactNativeEnvironment {
   }
 
   async teardown() {
+    // Jest has unloaded the modules, so a timer that fired now would crash the worker. The chart library leaves one.
+    this.timers.forEach(clearTimeout);
     this.network?.close();
     await this.server?.stop();
     await super.teardown();
