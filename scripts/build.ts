@@ -47,9 +47,9 @@ async function buildIfChanged(name: string): Promise<void> {
   await writeFile(stamp, fingerprint);
 }
 
-const names = process.argv.slice(2);
+const names = [...new Set(process.argv.slice(2))];
 try {
-  for (const name of names.length > 0 ? names : ['server', 'patient', 'web']) await buildIfChanged(name);
+  await Promise.all((names.length > 0 ? names : ['server', 'patient', 'web']).map(buildIfChanged));
 } catch (error) {
   console.error((error as Error).message);
   process.exitCode = 1;

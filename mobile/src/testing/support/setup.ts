@@ -35,12 +35,14 @@ jest.mock('expo-secure-store', () =>
 jest.mock('expo-sqlite', () => require('./standIns/sqlite').sqliteModule);
 jest.mock('expo-task-manager', () => require('./standIns/location').taskManagerModule);
 jest.mock('react-native-maps', () => require('./standIns/maps').mapsModule);
+// Empty, as Metro makes it in the app. The router's test helper would swap in the second.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-reanimated/mock', () => ({}));
 jest.mock(
   'react-native-svg/lib/commonjs/fabric/NativeSvgViewModule',
   () => require('./standIns/drawing').svgViewModule,
 );
 jest.mock('react-native-webrtc', () => require('./standIns/webrtc').webrtcModule);
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('socket.io-client', () => require('./standIns/socket').socketModule);
 
 Object.assign(globalThis, {
